@@ -1,0 +1,33 @@
+import { selectComparableValues } from '@/lib/history';
+import { createWeeklyHistory } from '@/test/createWeeklyHistory';
+
+const WEEK_IDS = ['2026-W51', '2026-W52', '2026-W53'];
+
+function selectValues(subject, entries) {
+	return selectComparableValues(createWeeklyHistory({ [subject]: entries })[subject], WEEK_IDS);
+}
+
+describe('selectComparableValues', () => {
+	it('gives null for a week without a numeric answer', () => {
+		expect(selectValues('work', [null, 'not_applicable', 4]).values).toEqual([null, null, 4]);
+	});
+
+	it('skips a total that is a lower bound', () => {
+		const entries = [0, { value: 2, daysCovered: 6 }, 3];
+		expect(selectValues('workout_count', entries).values).toEqual([0, null, 3]);
+	});
+
+	it('keeps a mean of fewer than seven days', () => {
+		expect(selectValues('steps', [{ value: 5000, daysCovered: 3 }]).values).toEqual([
+			null,
+			null,
+			5000,
+		]);
+	});
+
+	it('keeps only the basis of the latest week with sleep', () => {
+		expect(
+			selectValues('sleep_minutes', [400, { value: 500, sleepBasis: 'in_bed' }, null]),
+		).toEqual({ values: [null, 500, null], sleepBasis: 'in_bed' });
+	});
+});

@@ -1,0 +1,62 @@
+import { SUBJECTS } from '@/constants/subjects';
+import { computeWeeklySamples, createMetricSample } from '@/lib/weeklySamples';
+
+function getSampleKey({ weekId, metric }) {
+	return `${weekId}:${metric}`;
+}
+
+function hasActivity(sample) {
+	return sample.dailyValues.some((value) => value > 0);
+}
+
+function isSameSample(first, second) {
+	return (
+		first.sleepBasis === second.sleepBasis &&
+		first.dailyValues.every((value, index) => value === second.dailyValues[index])
+	);
+}
+
+/**
+ * Returns the samples that a health read changes.
+ *
+ * A read replaces any sample of a week that is still open. In a closed week it must cover at least
+ * as many days as the stored sample, so history survives a revoked type and a new phone.
+ *
+ * @param {object} read
+ * @param {string[]} read.weekIds - The weeks that were read, oldest first.
+ * @param {import('./dailyValues').DailyValues} read.dailyValues
+ * @param {string} read.today - `yyyy-MM-dd`.
+ * @param {string[]} read.readableMetrics - Totals whose latest samples before `weekIds` read back.
+ * @param {object} stored
+ * @param {import('./weeklySamples').MetricSample[]} stored.samples - Those of `read.weekIds`.
+ * @param {string|null} stored.openWeekId - Null while no week is stored.
+ * @param {boolean} stored.hasEarlierStepsOrSleep - Whether a week before `weekIds` has either.
+ * @returns {import('./weeklySamples').MetricSample[]} Oldest first.
+ */
+export function reconcileSamples(read, stored) {
+	const storedSamples = new Map(stored.samples.map((sample) => [getSampleKey(sample), sample]));
+	const readableMetrics = new Set(read.readableMetrics);
+	let { hasEarlierStepsOrSleep } = stored;
+	const changedSamples = [];
+
+	for (const weekId of read.weekIds) {
+		const isClosed = stored.openWeekId !== null && weekId < stored.openWeekId;
+		const week = { weekId, today: read.today, hasEarlierStepsOrSleep, readableMetrics };
+
+		for (const readSample of computeWeeklySamples(read.dailyValues, week)) {
+			const { metric } = readSample;
+			const storedSample =
+				storedSamples.get(getSampleKey(readSample)) ?? createMetricSample({ weekId, metric });
+			const isRetained = isClosed && readSample.daysCovered < storedSample.daysCovered;
+			const sample = isRetained ? storedSample : readSample;
+			if (!isSameSample(sample, storedSample)) changedSamples.push(sample);
+
+			// The latest week with activity is the evidence for the weeks after it.
+			if (!hasActivity(sample)) continue;
+			if (SUBJECTS[metric].aggregation === 'mean') hasEarlierStepsOrSleep = true;
+			else if (hasActivity(readSample)) readableMetrics.add(metric);
+			else readableMetrics.delete(metric);
+		}
+	}
+	return changedSamples;
+}

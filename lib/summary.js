@@ -1,0 +1,90 @@
+import { SUBJECTS } from '@/constants/subjects';
+import { isArea } from '@/lib/history';
+import { formatSubjectValue, getSubjectLabel } from '@/lib/subjectFormats';
+import { formatCount, formatList, formatLongDuration } from '@/lib/textFormats';
+
+const QUIET_SUMMARY = 'Nothing notable changed this week.';
+const SUBJECTS_WITH_PLURAL_LABEL = ['steps', 'workout_count'];
+
+function getNoun({ subject, sleepBasis }) {
+	return getSubjectLabel(subject, sleepBasis).toLowerCase();
+}
+
+function describeAppearedValue({ subject, sleepBasis, hasEarlierValue }) {
+	const label = getSubjectLabel(subject, sleepBasis);
+	const verb = SUBJECTS_WITH_PLURAL_LABEL.includes(subject) ? 'are' : 'is';
+	return `${label} ${verb} ${hasEarlierValue ? 'being recorded again' : 'now being recorded'}`;
+}
+
+function describeRiseFromZero(change) {
+	return change.subject === 'workout_count'
+		? `You added ${formatCount(change.current, 'workout')}`
+		: `You added ${formatLongDuration(change.current)} of ${getNoun(change)}`;
+}
+
+function describeMetricDifference(change) {
+	const isIncrease = change.kind === 'increased';
+	const difference = Math.abs(change.current - change.reference);
+	const duration = `${formatLongDuration(difference)} ${isIncrease ? 'more' : 'less'}`;
+	const comparative = isIncrease ? 'more' : 'fewer';
+	const reference = change.referenceType === 'baseline' ? 'than usual' : 'than the week before';
+	switch (change.subject) {
+		case 'sleep_minutes':
+			return change.sleepBasis === 'in_bed'
+				? `You spent ${duration} in bed on average`
+				: `You slept ${duration} on average`;
+		case 'steps': {
+			const steps = formatCount(Math.round(difference), `${comparative} step`);
+			return `You walked ${steps} a day on average`;
+		}
+		case 'workout_count':
+			return `You did ${formatCount(difference, `${comparative} workout`)} ${reference}`;
+		case 'workout_minutes':
+			return `You worked out ${duration} ${reference}`;
+		default:
+			return `You spent ${duration} on ${getNoun(change)} ${reference}`;
+	}
+}
+
+function describeMetricChange(change) {
+	switch (change.reason) {
+		case 'value_appeared':
+			return describeAppearedValue(change);
+		case 'rose_from_zero':
+			return describeRiseFromZero(change);
+		case 'fell_to_zero':
+			return `You had a week without ${getNoun(change)}`;
+		default:
+			return describeMetricDifference(change);
+	}
+}
+
+function describeAreaChange(change) {
+	const { subject, reason, previous, current } = change;
+	const { label } = SUBJECTS[subject];
+	if (reason === 'first_answer') return `You checked in on ${getNoun(change)} for the first time`;
+	if (reason === 'repeated_small_move') {
+		return `${label} moved ${current > previous ? 'up' : 'down'} two weeks running`;
+	}
+	const formatAnswer = (value) => `“${formatSubjectValue(subject, value)}”`;
+	return `${label} went from ${formatAnswer(previous)} to ${formatAnswer(current)}`;
+}
+
+/**
+ * Writes the one-sentence summary: the largest change, and the count of the others.
+ *
+ * @param {import('./classification/weekFindings').Finding[]} changes - From `rankChanges`.
+ * @param {number} versionNumber - The first version names what it records instead.
+ * @returns {string}
+ */
+export function formatSummary(changes, versionNumber) {
+	if (changes.length === 0) return QUIET_SUMMARY;
+	if (versionNumber === 1) return `Your first version records ${formatList(changes.map(getNoun))}.`;
+
+	const [largestChange, ...otherChanges] = changes;
+	const clause = isArea(largestChange.subject)
+		? describeAreaChange(largestChange)
+		: describeMetricChange(largestChange);
+	if (otherChanges.length === 0) return `${clause}.`;
+	return `${clause}, and ${formatCount(otherChanges.length, 'other thing')} changed.`;
+}
