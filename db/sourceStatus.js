@@ -1,0 +1,21 @@
+const INITIAL_STATUS = { state: 'not_asked', lastSuccessAt: null, lastSuccessWeekId: null };
+
+/**
+ * `lastSuccessWeekId` is the week that was open at `lastSuccessAt`. It is stored because a later
+ * change of time zone can move that instant into another week.
+ */
+export async function getSourceStatus(connection) {
+	const status = await connection.getFirstAsync(
+		`SELECT state, last_success_at AS lastSuccessAt, last_success_week_id AS lastSuccessWeekId
+		FROM source_status`,
+	);
+	return status ?? INITIAL_STATUS;
+}
+
+export async function setSourceStatus(connection, { state, lastSuccessAt, lastSuccessWeekId }) {
+	await connection.runAsync(
+		`REPLACE INTO source_status (source, state, last_success_at, last_success_week_id)
+		VALUES ('health', ?, ?, ?)`,
+		[state, lastSuccessAt, lastSuccessWeekId],
+	);
+}
