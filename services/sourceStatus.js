@@ -1,0 +1,5 @@
+import { getSourceStatus } from '@/db/sourceStatus';
+
+export function getHealthSourceStatus({ database }) {
+	return database.runQueries(getSourceStatus);
+}

@@ -1,0 +1,17 @@
+import { getCheckIn, saveCheckIn } from '@/services/checkIn';
+import { api, createServiceQuery } from '@/store/api';
+
+export const checkInApi = api.injectEndpoints({
+	endpoints: (build) => ({
+		getCheckIn: build.query({
+			queryFn: createServiceQuery(getCheckIn),
+			providesTags: ['History'],
+		}),
+		saveCheckIn: build.mutation({
+			queryFn: createServiceQuery(saveCheckIn),
+			invalidatesTags: ['History'],
+		}),
+	}),
+});
+
+export const { useGetCheckInQuery, useSaveCheckInMutation } = checkInApi;

@@ -1,0 +1,26 @@
+import { getHealthSourceStatus } from '@/services/sourceStatus';
+import { connectHealthSource, syncHealthData } from '@/services/sync/syncHealthData';
+import { api, createServiceQuery } from '@/store/api';
+
+export const healthApi = api.injectEndpoints({
+	endpoints: (build) => ({
+		getHealthSourceStatus: build.query({
+			queryFn: createServiceQuery(getHealthSourceStatus),
+			providesTags: ['SourceStatus'],
+		}),
+		connectHealthSource: build.mutation({
+			queryFn: createServiceQuery(connectHealthSource),
+			invalidatesTags: ['History', 'SourceStatus'],
+		}),
+		syncHealthData: build.mutation({
+			queryFn: createServiceQuery(syncHealthData),
+			invalidatesTags: ['History', 'SourceStatus'],
+		}),
+	}),
+});
+
+export const {
+	useGetHealthSourceStatusQuery,
+	useConnectHealthSourceMutation,
+	useSyncHealthDataMutation,
+} = healthApi;
