@@ -34,6 +34,14 @@ const BUILT_INS_ABSENT_FROM_HERMES = [
 	{ object: 'Intl', property: 'Segmenter' },
 ].map((builtIn) => ({ ...builtIn, message: 'Hermes may not implement it.' }));
 
+/** Metro bundles a whole entry point, so these would add hundreds of kilobytes of bytecode. */
+const OVERSIZED_ENTRY_POINTS = [
+	{ name: 'zod', message: 'Import zod/v3.' },
+	{ name: '@hookform/resolvers/zod', message: 'Import @hookform/resolvers/standard-schema.' },
+	{ name: 'date-fns', message: 'Import date-fns/<function>.' },
+	{ name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons.' },
+];
+
 const TEST_FILES = ['**/__tests__/**', 'test/**'];
 const NODE_FILES = ['*.config.js', 'dev/**', 'plugins/**'];
 
@@ -53,12 +61,18 @@ module.exports = defineConfig([
 		rules: {
 			'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
 			'no-console': 'error',
+			'no-restricted-imports': ['error', { paths: OVERSIZED_ENTRY_POINTS }],
 			'no-restricted-properties': ['error', ...BUILT_INS_ABSENT_FROM_HERMES],
 		},
 	},
 	{
 		files: ['lib/**'],
-		rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*'] }] },
+		rules: {
+			'no-restricted-imports': [
+				'error',
+				{ paths: OVERSIZED_ENTRY_POINTS, patterns: ['react*', 'expo*'] },
+			],
+		},
 	},
 	{ files: NODE_FILES, languageOptions: { globals: globals.node } },
 	{ files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
