@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+
+import AppThemeProvider from '@/context/AppThemeProvider';
+import { DependenciesContext } from '@/context/DependenciesContext';
+import FontGate from '@/context/FontGate';
+import { createAppStore } from '@/store/createAppStore';
+
+export default function AppProviders({ dependencies, children }) {
+	const [{ store, persistor }] = useState(() => createAppStore(dependencies));
+
+	return (
+		<GestureHandlerRootView>
+			<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+				<DependenciesContext value={dependencies}>
+					<Provider store={store}>
+						<PersistGate persistor={persistor}>
+							<AppThemeProvider>
+								<FontGate>{children}</FontGate>
+							</AppThemeProvider>
+						</PersistGate>
+					</Provider>
+				</DependenciesContext>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	);
+}

@@ -1,0 +1,12 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const nativeWindOptions = require('../nativewind.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.join(__dirname, '..')];
+// expo-sqlite runs as WebAssembly in the browser preview.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, nativeWindOptions);

@@ -1,0 +1,34 @@
+const { BORDER_RADII, FONT_FAMILIES, FONT_SIZES, THEME_COLORS } = require('./constants/theme');
+
+function mapEntries(object, mapEntry) {
+	return Object.fromEntries(Object.entries(object).map(mapEntry));
+}
+
+function toKebabCase(name) {
+	return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+}
+
+module.exports = {
+	content: {
+		relative: true,
+		files: ['./{app,components,context,dev}/**/*.{js,jsx}'],
+	},
+	presets: [require('nativewind/preset')],
+	darkMode: 'class',
+	// `font-semibold` selects a font family instead.
+	corePlugins: { fontWeight: false },
+	theme: {
+		extend: {
+			colors: mapEntries(THEME_COLORS.light, ([name]) => [
+				toKebabCase(name),
+				`rgb(var(--${name}) / <alpha-value>)`,
+			]),
+			fontFamily: FONT_FAMILIES,
+			fontSize: mapEntries(FONT_SIZES, ([name, [fontSize, lineHeight]]) => [
+				name,
+				[`${fontSize}px`, `${lineHeight}px`],
+			]),
+			borderRadius: mapEntries(BORDER_RADII, ([name, radius]) => [name, `${radius}px`]),
+		},
+	},
+};
