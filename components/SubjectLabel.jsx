@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { SUBJECTS } from '@/constants/subjects';
+import { useTheme } from '@/hooks/useTheme';
+import { cn } from '@/lib/classNames';
+
+export default function SubjectLabel({ subject, label = SUBJECTS[subject].label, className }) {
+	const { getSubjectColors } = useTheme();
+	const { icon, color } = SUBJECTS[subject];
+
+	return (
+		<View className={cn('shrink flex-row items-center gap-1.5', className)}>
+			<Icon name={icon} size={17} color={color} />
+			<Text variant="label" className="shrink" style={{ color: getSubjectColors(subject).text }}>
+				{label}
+			</Text>
+		</View>
+	);
+}

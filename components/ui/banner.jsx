@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/classNames';
+
+const VARIANT_ICONS = {
+	tinted: { name: 'information-circle', color: 'tint' },
+	plain: { name: 'information-circle-outline', color: 'mutedForeground' },
+	error: { name: 'alert-circle', color: 'destructive' },
+};
+
+/** A notice. With `onPress`, it is a button with a chevron. `children` follow the message. */
+export function Banner({
+	variant = 'tinted',
+	icon = VARIANT_ICONS[variant].name,
+	title,
+	message,
+	onPress,
+	className,
+	children,
+	...cardProps
+}) {
+	return (
+		<Card
+			variant={variant}
+			onPress={onPress}
+			aria-live={variant === 'error' ? 'polite' : 'off'}
+			className={cn('flex-row items-center gap-3 py-3', className)}
+			{...cardProps}
+		>
+			<Icon name={icon} size={24} color={VARIANT_ICONS[variant].color} />
+			<View className="flex-1">
+				{title ? <Text variant="strong">{title}</Text> : null}
+				{message ? (
+					<Text variant="secondary" className={cn(!title && 'text-foreground')}>
+						{message}
+					</Text>
+				) : null}
+				{children}
+			</View>
+			{onPress && <Icon name="chevron-forward" size={16} color="mutedForeground" />}
+		</Card>
+	);
+}

@@ -1,0 +1,85 @@
+import { useController } from 'react-hook-form';
+import { TextInput, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { useTheme } from '@/hooks/useTheme';
+import { cn } from '@/lib/classNames';
+
+export function FieldError({ message }) {
+	if (!message) {
+		return null;
+	}
+	return (
+		<Text variant="secondary" role="alert" aria-live="polite" className="px-1 text-destructive">
+			{message}
+		</Text>
+	);
+}
+
+function CharacterCounter({ count, limit }) {
+	return (
+		<Text
+			variant="caption"
+			aria-label={`${count} of ${limit} characters`}
+			className={cn('px-1', count > limit && 'text-destructive')}
+		>
+			{count}/{limit}
+		</Text>
+	);
+}
+
+/**
+ * A react-hook-form field whose value is a string. `characterLimit` shows a counter and does not
+ * truncate pasted text: the schema rejects a value that is too long.
+ */
+export function TextField({
+	control,
+	name,
+	label,
+	characterLimit,
+	countCharacters = (text) => text.length,
+	multiline = false,
+	className,
+	...inputProps
+}) {
+	const { colors } = useTheme();
+	const {
+		field: { ref, value, onChange, onBlur },
+		fieldState: { error },
+	} = useController({ control, name });
+
+	return (
+		<View className="gap-2">
+			<Text variant="secondary" className="px-1 font-semibold">
+				{label}
+			</Text>
+			<TextInput
+				ref={ref}
+				aria-label={label}
+				value={value}
+				onChangeText={onChange}
+				onBlur={onBlur}
+				multiline={multiline}
+				textAlignVertical={multiline ? 'top' : 'center'}
+				placeholderTextColor={colors.mutedForeground}
+				cursorColor={colors.tint}
+				className={cn(
+					// A line height misaligns the text of a single-line input on iOS.
+					'min-h-[52px] rounded-button border border-card bg-card px-4 py-3 font-sans text-[16px] text-foreground outline-none focus:border-tint',
+					multiline && 'min-h-36 text-body',
+					error && 'border-destructive focus:border-destructive',
+					className,
+				)}
+				{...inputProps}
+			/>
+			<View className="flex-row gap-2">
+				<View className="flex-1">
+					<FieldError message={error?.message} />
+				</View>
+				{characterLimit !== undefined && (
+					<CharacterCounter count={countCharacters(value)} limit={characterLimit} />
+				)}
+			</View>
+		</View>
+	);
+}
