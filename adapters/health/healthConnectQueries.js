@@ -2,9 +2,12 @@ import { addDays } from 'date-fns/addDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { aggregateRecord, readRecords } from 'react-native-health-connect';
 
-import { getLocalDate } from '@/lib/weeks';
+import { DAYS_PER_WEEK, getLocalDate } from '@/lib/weeks';
+
+const HISTORY_LIMIT_HOURS = 30 * 24;
 
 function createTimeRangeFilter(from, to) {
 	return { operator: 'between', startTime: from.toISOString(), endTime: to.toISOString() };
@@ -61,13 +64,28 @@ async function readAllPages(recordType, from, to) {
 	return records;
 }
 
-/**
- * Returns the deduplicated step total of each day that has one. Raw records overlap between
- * sources, and an aggregate is 0 for a day without data.
- */
-export async function readDailySteps(from, to) {
+/** Raw records overlap between sources. An aggregate is deduplicated, and 0 without data. */
+async function aggregateDailySteps(from, to) {
 	const dailyTotals = await readEachDay('Steps', from, to, aggregateCount);
 	return dailyTotals.filter(({ count }) => count > 0);
+}
+
+async function hasStepsInWeekBefore(dayStart) {
+	return (await aggregateDailySteps(subDays(dayStart, DAYS_PER_WEEK), dayStart)).length > 0;
+}
+
+/**
+ * Returns the step total of each day that has one.
+ *
+ * The history limit is an instant, so the backfill that follows a first grant can read only part of
+ * that day. The day is omitted, unless earlier steps show that no limit applies.
+ */
+export async function readDailySteps(from, to) {
+	const limitDayStart = startOfDay(subHours(new Date(), HISTORY_LIMIT_HOURS));
+	const dailyTotals = await aggregateDailySteps(from, to);
+	const otherTotals = dailyTotals.filter(({ date }) => date !== getLocalDate(limitDayStart));
+	if (otherTotals.length === dailyTotals.length) return dailyTotals;
+	return (await hasStepsInWeekBefore(limitDayStart)) ? dailyTotals : otherTotals;
 }
 
 /** Returns the records of the range, or of its days after the history limit. */
