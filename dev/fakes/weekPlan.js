@@ -1,5 +1,5 @@
-/** The week in which the step count rises for good, relative to the open week. */
-export const NEW_JOB_WEEK_OFFSET = -9;
+/** The week in which the step count rises permanently, relative to the open week. */
+const NEW_JOB_WEEK_OFFSET = -9;
 
 const TREND_WEEK_COUNT = 104;
 const ALL_DAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
@@ -15,7 +15,7 @@ const UNRECORDED_WEEK = {
 
 /** The latest closed weeks, newest first. The free tier shows the first four. */
 const RECENT_WEEKS = [
-	{ stepFactor: 1.3, sleepFactor: 0.83, daysWithoutSteps: [THURSDAY_INDEX] },
+	{ stepFactor: 1.265, sleepFactor: 0.83, daysWithoutSteps: [THURSDAY_INDEX] },
 	ORDINARY_WEEK,
 	ORDINARY_WEEK,
 	{ workoutCount: 0 },
