@@ -1,0 +1,13 @@
+export function createFakeNetwork() {
+	let isConnected = true;
+
+	return {
+		async isOnline() {
+			return isConnected;
+		},
+
+		setOnline(isOnline) {
+			isConnected = isOnline;
+		},
+	};
+}

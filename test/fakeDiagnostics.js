@@ -1,0 +1,5 @@
+export function createFakeDiagnostics() {
+	return {
+		async reportCrash() {},
+	};
+}
