@@ -1,0 +1,5 @@
+export function createClock() {
+	return {
+		getNow: () => new Date(),
+	};
+}

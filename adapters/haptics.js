@@ -1,0 +1,7 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+export function createHaptics() {
+	return {
+		playLightImpact: () => impactAsync(ImpactFeedbackStyle.Light),
+	};
+}
