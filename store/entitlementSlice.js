@@ -6,6 +6,10 @@ export const entitlementSlice = createSlice({
 	reducers: {
 		cacheEntitlement: (state, { payload }) => payload,
 	},
+	selectors: {
+		selectEntitlement: (state) => state,
+	},
 });
 
 export const { cacheEntitlement } = entitlementSlice.actions;
+export const { selectEntitlement } = entitlementSlice.selectors;
