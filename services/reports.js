@@ -1,7 +1,10 @@
 import { listMomentsBetween } from '@/db/moments';
 import { listNotes } from '@/db/notes';
 import { listReports } from '@/db/reports';
+import { getSourceStatus } from '@/db/sourceStatus';
+import { getWeekBounds } from '@/db/weeks';
 import { createReport } from '@/lib/report';
+import { getOpenWeekId, offsetWeekId } from '@/lib/weeks';
 import { loadHistoryWithBaseline } from '@/services/loadHistory';
 import { findLatestVersion, getAccessibleVersion } from '@/services/versionAccess';
 
@@ -11,9 +14,23 @@ export async function computeReport(connection, version) {
 	return createReport(history, version);
 }
 
+/** Only the open week and the latest closed week accept answers. */
+async function listAnswerableAreas(connection, { weekId, findings }, now) {
+	const storedBounds = await getWeekBounds(connection);
+	if (weekId < offsetWeekId(getOpenWeekId(storedBounds.openWeekId, now), -1)) return [];
+	return findings.filter(({ reason }) => reason === 'not_answered').map(({ subject }) => subject);
+}
+
+async function isSourceDisconnectedIn(connection, { weekId, findings }) {
+	const { state, lastSuccessWeekId } = await getSourceStatus(connection);
+	const isUnread = lastSuccessWeekId === null || weekId >= lastSuccessWeekId;
+	return state !== 'connected' && isUnread && !findings.some(({ daysCovered }) => daysCovered > 0);
+}
+
 /**
  * Returns a version with its report, note and moments. `precedingItems` are the change items of
- * the version before it.
+ * the version before it, `answerableAreas` are the unanswered areas that still accept an answer,
+ * and `isSourceDisconnected` is true when that explains a week without health data.
  */
 export function getReport(context, weekId) {
 	return context.database.runQueries(async (connection) => {
@@ -26,6 +43,8 @@ export function getReport(context, weekId) {
 			...version,
 			...report,
 			precedingItems: precedingReport?.items ?? [],
+			answerableAreas: await listAnswerableAreas(connection, report, context.clock.getNow()),
+			isSourceDisconnected: await isSourceDisconnectedIn(connection, report),
 			note: note?.text ?? null,
 			moments: await listMomentsBetween(connection, version.startDate, version.endDate),
 		};

@@ -27,6 +27,7 @@ import { offsetWeekId } from '@/lib/weeks';
  * @property {{min: number, max: number}|null} usualRange
  * @property {boolean} isSignificant
  * @property {boolean} hasEarlierValue - Whether any earlier week has a value.
+ * @property {boolean} [isPrecedingNotApplicable] - Set for areas only.
  * @property {number} [daysCovered] - This and the following properties are set for metrics only.
  * @property {Array<number|null>} [dailyValues]
  * @property {'asleep'|'in_bed'|null} [sleepBasis]
@@ -90,6 +91,7 @@ function classifyArea(answers, { weekId, precedingWeekId, secondPrecedingWeekId 
 		baseline: computeBaseline(baselineAnswers).baseline,
 		baselineWeeks: listWeekValues(baselineAnswers),
 		isSignificant: false,
+		isPrecedingNotApplicable: findRecord(answers, precedingWeekId)?.notApplicable ?? false,
 	};
 }
 

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Text } from '@/components/ui/text';
+import { useVersionDates } from '@/hooks/useVersionDates';
+
+function getRemark({ status, hasData, versionNumber }) {
+	if (status === 'open') return 'This week is still open. Its report is final on Monday.';
+	if (!hasData) return 'No data was recorded.';
+	return versionNumber === 1
+		? 'This is your starting point. Comparisons begin with version 2.'
+		: null;
+}
+
+export default function ReportHeading({ report }) {
+	const dates = useVersionDates(report);
+	const { versionNumber, status, summary } = report;
+	const relation = versionNumber === 1 ? 'first version' : `compared with v${versionNumber - 1}`;
+	const remark = getRemark(report);
+
+	return (
+		<View className="gap-1.5">
+			<View className="flex-row flex-wrap items-center justify-between gap-2">
+				<Text variant="secondary" className="shrink">
+					{dates} · {relation}
+				</Text>
+				{status === 'open' && <Badge icon="time-outline" label="In progress" />}
+			</View>
+			<Text variant="summary" role="heading">
+				{summary}
+			</Text>
+			{remark && <Text className="text-muted-foreground">{remark}</Text>}
+		</View>
+	);
+}
