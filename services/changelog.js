@@ -1,6 +1,8 @@
+import { findFirstWeekIdWithValue } from '@/db/metricSamples';
 import { listMomentsBetween } from '@/db/moments';
 import { listNotes } from '@/db/notes';
 import { listReports } from '@/db/reports';
+import { getSourceStatus } from '@/db/sourceStatus';
 import { listWeeks } from '@/db/weeks';
 import { selectChangeItems } from '@/lib/changeItems';
 import { offsetWeekId } from '@/lib/weeks';
@@ -66,4 +68,15 @@ export function getChangelogPage(context, pageIndex) {
 			hasNextPage: versions[0]?.versionNumber > 1,
 		};
 	});
+}
+
+/**
+ * Returns the `state` of the health source, and `hasStoredValues`. Values are stored in the state
+ * `not_asked` after a backup is restored on a new phone.
+ */
+export function getHealthConnection({ database }) {
+	return database.runQueries(async (connection) => ({
+		state: (await getSourceStatus(connection)).state,
+		hasStoredValues: (await findFirstWeekIdWithValue(connection)) !== null,
+	}));
 }

@@ -1,4 +1,4 @@
-import { getChangelogPage } from '@/services/changelog';
+import { getChangelogPage, getHealthConnection } from '@/services/changelog';
 import { api, createServiceQuery } from '@/store/api';
 
 export const changelogApi = api.injectEndpoints({
@@ -11,7 +11,11 @@ export const changelogApi = api.injectEndpoints({
 			queryFn: createServiceQuery((context, { pageParam }) => getChangelogPage(context, pageParam)),
 			providesTags: ['History', 'Notes', 'Moments', 'Entitlement'],
 		}),
+		getHealthConnection: build.query({
+			queryFn: createServiceQuery(getHealthConnection),
+			providesTags: ['History', 'SourceStatus'],
+		}),
 	}),
 });
 
-export const { useGetChangelogInfiniteQuery } = changelogApi;
+export const { useGetChangelogInfiniteQuery, useGetHealthConnectionQuery } = changelogApi;

@@ -1,0 +1,31 @@
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+
+export default function NextPageFooter({ query }) {
+	const { hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = query;
+
+	if (!hasNextPage) {
+		return null;
+	}
+	if (isFetchNextPageError) {
+		return (
+			<Banner
+				variant="error"
+				title="Older versions could not be loaded"
+				message="Tap to try again."
+				className="mt-2.5"
+				onPress={() => fetchNextPage()}
+			/>
+		);
+	}
+	// A button, because RTK Query ignores the list's request for a page while a refetch is pending.
+	return (
+		<Button
+			variant="text"
+			label="Show older versions"
+			isLoading={isFetchingNextPage}
+			className="mt-2.5"
+			onPress={() => fetchNextPage()}
+		/>
+	);
+}
