@@ -49,7 +49,7 @@ export function createFiles() {
 			}
 			// The asset's own `size` is nullable on Android, so the cache copy is measured.
 			const file = new File(assets[0].uri);
-			return { name: assets[0].name, byteCount: file.size, readText: () => file.text() };
+			return { name: assets[0].name, byteCount: file.size, readBytes: () => file.bytes() };
 		},
 
 		async deleteGeneratedFiles() {

@@ -16,13 +16,15 @@ function selectRows(database, sql, parameters) {
 /**
  * Creates the `sqlite` dependency for Node: real SQLite, in memory, behind the part of
  * expo-sqlite's API that `db/` uses. The contents outlive a connection, like a file's.
+ *
+ * @param {Uint8Array} [fileBytes] - A database file to start from.
  */
-export function createSqlJsSqlite() {
+export function createSqlJsSqlite(fileBytes) {
 	let database = null;
 	return {
 		async openConnection() {
 			const { Database } = await sqlJsPromise;
-			database ??= new Database();
+			database ??= new Database(fileBytes);
 			return {
 				execAsync: async (sql) => void database.exec(sql),
 				async runAsync(sql, parameters) {

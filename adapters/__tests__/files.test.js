@@ -95,12 +95,12 @@ describe('pickFile', () => {
 		expect(await files.pickFile()).toMatchObject({ name: 'backup.json', byteCount: 12 });
 	});
 
-	it('reads the text on request', async () => {
+	it('reads the bytes on request', async () => {
 		mockPickedDocument('{"weeks":[]}');
 
 		const pickedFile = await files.pickFile();
 
-		expect(await pickedFile.readText()).toBe('{"weeks":[]}');
+		expect(new TextDecoder().decode(await pickedFile.readBytes())).toBe('{"weeks":[]}');
 	});
 });
 

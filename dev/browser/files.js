@@ -24,7 +24,7 @@ export function createBrowserFiles() {
 				return null;
 			}
 			const { file } = assets[0];
-			return { name: file.name, byteCount: file.size, readText: () => file.text() };
+			return { name: file.name, byteCount: file.size, readBytes: () => file.bytes() };
 		},
 		// A download leaves no copy in the app's storage.
 		async deleteGeneratedFiles() {},

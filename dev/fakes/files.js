@@ -14,8 +14,8 @@ export function createFakeFiles() {
 			if (pickedFile === null) {
 				return null;
 			}
-			const { name, text, byteCount = new TextEncoder().encode(text).length } = pickedFile;
-			return { name, byteCount, readText: async () => text };
+			const bytes = new TextEncoder().encode(pickedFile.text);
+			return { name: pickedFile.name, byteCount: bytes.length, readBytes: async () => bytes };
 		},
 		async deleteGeneratedFiles() {
 			generatedFiles = [];
@@ -24,7 +24,7 @@ export function createFakeFiles() {
 		getGeneratedFiles() {
 			return generatedFiles;
 		},
-		/** @param {{ name: string, text: string, byteCount?: number }|null} file - Null cancels. */
+		/** @param {{ name: string, text: string }|null} file - Null cancels. */
 		setPickedFile(file) {
 			pickedFile = file;
 		},
