@@ -16,3 +16,15 @@ export function insertGoals(connection, goals) {
 	}));
 	return insertRows(connection, 'goals', rows);
 }
+
+export async function updateGoal(connection, { id, metric, direction }) {
+	await connection.runAsync('UPDATE goals SET metric = ?, direction = ? WHERE id = ?', [
+		metric,
+		direction,
+		id,
+	]);
+}
+
+export async function deleteGoal(connection, id) {
+	await connection.runAsync('DELETE FROM goals WHERE id = ?', [id]);
+}

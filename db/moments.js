@@ -24,3 +24,19 @@ export function insertMoments(connection, moments) {
 	}));
 	return insertRows(connection, 'moments', rows);
 }
+
+export function findMoment(connection, id) {
+	return connection.getFirstAsync(`${SELECT_MOMENTS} WHERE id = ?`, [id]);
+}
+
+export async function updateMoment(connection, { id, title, date }) {
+	await connection.runAsync('UPDATE moments SET title = ?, date = ? WHERE id = ?', [
+		title,
+		date,
+		id,
+	]);
+}
+
+export async function deleteMoment(connection, id) {
+	await connection.runAsync('DELETE FROM moments WHERE id = ?', [id]);
+}

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 
+import { SUBJECTS } from '@/constants/subjects';
 import { useTheme } from '@/hooks/useTheme';
+import { omitNulls } from '@/lib/beforeAfter';
 
 const CHART_HEIGHT = 44;
 const MISSING_BAR_HEIGHT = 20;
@@ -31,7 +33,8 @@ function Bar({ value, maxValue, color }) {
 export default function BeforeAfterBars({ subject, before, after, summary }) {
 	const { colors, getSubjectColors } = useTheme();
 	const values = [...before, ...after];
-	const maxValue = Math.max(...values.filter((value) => value !== null));
+	// An area keeps its whole scale, so that a run of low answers does not fill the chart.
+	const maxValue = SUBJECTS[subject].answerLabels?.length ?? Math.max(...omitNulls(values));
 
 	return (
 		<View

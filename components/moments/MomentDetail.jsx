@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import DeleteMomentDialog from '@/components/moments/DeleteMomentDialog';
+import MomentDateline from '@/components/moments/MomentDateline';
+import MomentFindings from '@/components/moments/MomentFindings';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListGroup, ListRow } from '@/components/ui/list';
+import { SectionHeading } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { useCloseSheet } from '@/hooks/useCloseSheet';
+import { useDateFormats } from '@/hooks/useDateFormats';
+import { formatElapsedWeeks, getMomentDates } from '@/lib/momentComparison';
+
+function MomentHeading({ moment }) {
+	const { state, afterWeekCount } = moment.comparison;
+	const afterPeriod = state === 'partial' ? formatElapsedWeeks(afterWeekCount) : '4 weeks after';
+
+	return (
+		<View className="mb-2 gap-1.5">
+			<MomentDateline moment={moment} />
+			<Text variant="display" role="heading">
+				{moment.title}
+			</Text>
+			{state !== 'waiting' && (
+				<Text variant="secondary">4 weeks before, against {afterPeriod}.</Text>
+			)}
+		</View>
+	);
+}
+
+function WaitingCard({ firstComparisonDate }) {
+	const { formatDate } = useDateFormats();
+
+	return (
+		<Card variant="missing" className="p-0">
+			<EmptyState
+				icon="hourglass-outline"
+				title="Waiting for data"
+				message={`The first comparison arrives on ${formatDate(firstComparisonDate)}, after this moment’s week and the next have ended.`}
+				className="py-7"
+			/>
+		</Card>
+	);
+}
+
+function ComparedWeeks({ moment, dates }) {
+	const { formatWeekRange } = useDateFormats();
+	const formatPeriod = ({ startDate, endDate }) =>
+		formatWeekRange(startDate, endDate, { withYear: true });
+	const hasReport = moment.versionNumber !== null && moment.comparison.state !== 'waiting';
+
+	return (
+		<>
+			<SectionHeading title="Weeks compared" />
+			<ListGroup>
+				<ListRow label="Before" value={formatPeriod(dates.before)} />
+				<ListRow label="After" value={formatPeriod(dates.after)} />
+				{hasReport && (
+					<ListRow
+						label="That week’s report"
+						value={`Version ${moment.versionNumber}`}
+						onPress={() => router.push(`/report/${moment.weekId}`)}
+					/>
+				)}
+			</ListGroup>
+		</>
+	);
+}
+
+export default function MomentDetail({ moment }) {
+	const closeScreen = useCloseSheet();
+	const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+	const { state, findings } = moment.comparison;
+	const dates = getMomentDates(moment.weekId);
+
+	return (
+		<>
+			<MomentHeading moment={moment} />
+			{state === 'waiting' ? (
+				<WaitingCard firstComparisonDate={dates.firstComparisonDate} />
+			) : (
+				<MomentFindings findings={findings} />
+			)}
+			<ComparedWeeks moment={moment} dates={dates} />
+			<Button
+				variant="destructive"
+				label="Delete moment"
+				className="mt-2"
+				onPress={() => setIsConfirmingDeletion(true)}
+			/>
+			{isConfirmingDeletion && (
+				<DeleteMomentDialog
+					moment={moment}
+					onClose={() => setIsConfirmingDeletion(false)}
+					onDeleted={closeScreen}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,50 @@
+import MomentFindingCard from '@/components/moments/MomentFindingCard';
+import SubjectLabel from '@/components/SubjectLabel';
+import { ListGroup, ListRow } from '@/components/ui/list';
+import { SectionFootnote } from '@/components/ui/section';
+import { getSubjectLabel } from '@/lib/subjectFormats';
+
+/** Lists every subject: changed ones, then unchanged ones, then those without enough data. */
+export default function MomentFindings({ findings }) {
+	const comparableFindings = findings.filter(({ isComparable }) => isComparable);
+	const incomparableFindings = findings.filter(({ isComparable }) => !isComparable);
+	const orderedFindings = [
+		...comparableFindings.filter(({ kind }) => kind !== null),
+		...comparableFindings.filter(({ kind }) => kind === null),
+	];
+
+	return (
+		<>
+			{orderedFindings.map((finding) => (
+				<MomentFindingCard key={finding.subject} finding={finding} />
+			))}
+			{comparableFindings.length > 0 && (
+				<SectionFootnote>
+					Sleep and steps are daily averages; the rest are weekly. Health data has changed when it
+					moves by 15% and beyond its usual ups and downs, and an answer when it moves two choices
+					on average.
+				</SectionFootnote>
+			)}
+			{incomparableFindings.length > 0 && (
+				<>
+					<ListGroup variant="missing">
+						{incomparableFindings.map(({ subject, sleepBasis }) => (
+							<ListRow
+								key={subject}
+								testID={`moment-finding-${subject}`}
+								label={
+									<SubjectLabel subject={subject} label={getSubjectLabel(subject, sleepBasis)} />
+								}
+								value="Not enough data"
+							/>
+						))}
+					</ListGroup>
+					<SectionFootnote>
+						A comparison needs 2 weeks with data on each side. Missing data is never counted as
+						zero.
+					</SectionFootnote>
+				</>
+			)}
+		</>
+	);
+}
