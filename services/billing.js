@@ -1,3 +1,4 @@
+import { PLANS } from '@/constants/plans';
 import { AppError } from '@/lib/errors';
 import { awaitWithTimeout } from '@/services/awaitWithTimeout';
 import { countLockedVersions, findLatestVersion } from '@/services/versionAccess';
@@ -14,11 +15,15 @@ function createCacheEntry({ clock }, { isPaid, plan, expiresAt }) {
 	return { isPaid, plan, expiresAt, checkedAt: clock.getNow().toISOString() };
 }
 
+/** Returns the store's products of the known plans, in display order. */
 export async function getProducts(context) {
 	await requireNetwork(context);
-	const products = await awaitWithTimeout(context.billing.getProducts(), STORE_TIMEOUT_MS);
+	const storeProducts = await awaitWithTimeout(context.billing.getProducts(), STORE_TIMEOUT_MS);
+	const products = Object.keys(PLANS).flatMap((plan) =>
+		storeProducts.filter((product) => product.plan === plan),
+	);
 	if (products.length === 0) {
-		throw new AppError('store_unavailable', 'The store returned no products');
+		throw new AppError('store_unavailable', 'The store returned no product of a known plan');
 	}
 	return products;
 }

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+
+import TierLabel from '@/components/billing/TierLabel';
+import { Text } from '@/components/ui/text';
+import { PAID_FEATURES } from '@/constants/plans';
+import { formatCount } from '@/lib/textFormats';
+import { useGetLockedVersionCountQuery } from '@/store/billingApi';
+
+const [HISTORY_FEATURE] = PAID_FEATURES;
+
+function describeLockedVersions(versionCount) {
+	const verb = versionCount === 1 ? 'is' : 'are';
+	return `${formatCount(versionCount, 'earlier version')} ${verb} already on your phone.`;
+}
+
+export default function PaywallHeading({ featureId }) {
+	const feature = PAID_FEATURES.find(({ id }) => id === featureId) ?? HISTORY_FEATURE;
+	const { data: lockedVersionCount } = useGetLockedVersionCountQuery(undefined, {
+		skip: feature !== HISTORY_FEATURE,
+	});
+
+	return (
+		<View className="gap-1.5">
+			<TierLabel label="Weekdiff Plus" />
+			<Text variant="display" role="heading" className="max-[359px]:text-summary">
+				{feature.headline}
+			</Text>
+			<Text className="text-muted-foreground">
+				{lockedVersionCount > 0 ? describeLockedVersions(lockedVersionCount) : feature.description}
+			</Text>
+		</View>
+	);
+}

@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+
+const NOTICES = {
+	store_unreachable: {
+		variant: 'error',
+		icon: 'cloud-offline-outline',
+		message: "Can't reach the store, try again when online",
+	},
+	store_unavailable: {
+		variant: 'plain',
+		icon: 'storefront-outline',
+		message: 'The store is not available in this app right now. Everything free keeps working.',
+	},
+	purchase_refused: {
+		variant: 'error',
+		message: 'The store declined the purchase. Check the payment method in your store account.',
+	},
+	purchase_cancelled: { variant: 'plain', message: 'Purchase cancelled. Nothing has changed.' },
+	no_subscription: {
+		variant: 'plain',
+		message: 'No active subscription was found for this store account.',
+	},
+};
+
+const DEFAULT_NOTICE = {
+	variant: 'error',
+	message: 'The store did not answer. Try again in a moment.',
+};
+
+export default function StoreNotice({ code, className }) {
+	const notice = NOTICES[code] ?? DEFAULT_NOTICE;
+
+	// iOS has no live regions, so both platforms use an announcement.
+	useEffect(() => {
+		AccessibilityInfo.announceForAccessibility(notice.message);
+	}, [notice]);
+
+	return <Banner {...notice} aria-live="off" className={className} />;
+}
