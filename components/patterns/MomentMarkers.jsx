@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import ChartLabel from '@/components/patterns/ChartLabel';
+import { useTheme } from '@/hooks/useTheme';
+import { layOutMomentLabels } from '@/lib/patterns/momentLabels';
+
+const LABEL_HEIGHT = 21;
+
+/** A row of labels. Each marker's line extends `lineLength` below the row, behind the chart. */
+export default function MomentMarkers({ markers, chartWidth, lineLength, fontScale }) {
+	const { colors } = useTheme();
+	const labels = layOutMomentLabels(markers, { chartWidth, fontScale });
+	const linePositions = [...new Set(markers.map(({ x }) => x))];
+	const height = LABEL_HEIGHT * fontScale;
+
+	return (
+		<>
+			<View style={{ height }}>
+				{labels.map(({ text, left, width }) => (
+					<View
+						key={left}
+						className="absolute justify-center rounded-md bg-background px-1"
+						style={{ left, width, height }}
+					>
+						<ChartLabel className="text-center">{text}</ChartLabel>
+					</View>
+				))}
+			</View>
+			<View className="absolute" style={{ top: height }}>
+				<Svg width={chartWidth} height={lineLength}>
+					{linePositions.map((x) => (
+						<Line
+							key={x}
+							x1={x}
+							x2={x}
+							y1={0}
+							y2={lineLength}
+							stroke={colors.mutedForeground}
+							strokeOpacity={0.7}
+							strokeDasharray="2 3"
+						/>
+					))}
+				</Svg>
+			</View>
+		</>
+	);
+}

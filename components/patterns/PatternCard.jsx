@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import PatternChart from '@/components/patterns/PatternChart';
+import SubjectLabel from '@/components/SubjectLabel';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { describePattern } from '@/lib/patterns/patternText';
+import { getSubjectLabel } from '@/lib/subjectFormats';
+
+const DIRECTION_BADGES = {
+	rising: { label: 'Rising', icon: 'trending-up' },
+	falling: { label: 'Falling', icon: 'trending-down' },
+	flat: { label: 'Flat', icon: 'remove' },
+};
+
+export default function PatternCard({ pattern, moments, dateLabels }) {
+	const { subject, sleepBasis, trend } = pattern;
+
+	return (
+		<Card testID={`pattern-${subject}`}>
+			<View className="flex-row flex-wrap items-center justify-between gap-2">
+				<SubjectLabel subject={subject} label={getSubjectLabel(subject, sleepBasis)} />
+				<Badge {...DIRECTION_BADGES[trend.direction]} />
+			</View>
+			<Text variant="cardTitle" className="mb-2.5 mt-1.5">
+				{describePattern(pattern)}
+			</Text>
+			<PatternChart pattern={pattern} moments={moments} dateLabels={dateLabels} />
+		</Card>
+	);
+}

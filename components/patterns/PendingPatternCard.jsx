@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+
+import SubjectLabel from '@/components/SubjectLabel';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useTheme } from '@/hooks/useTheme';
+import { isArea } from '@/lib/history';
+import { PATTERN_RANGES } from '@/lib/patterns/ranges';
+import { MIN_PATTERN_WEEK_COUNT } from '@/lib/patterns/trend';
+import { getSubjectLabel } from '@/lib/subjectFormats';
+import { formatCount } from '@/lib/textFormats';
+
+function WeekSegments({ subject, valueCount }) {
+	const { colors, getSubjectColors } = useTheme();
+	const filledColor = getSubjectColors(subject).chart;
+
+	return (
+		<View aria-hidden className="flex-row gap-1">
+			{Array.from({ length: MIN_PATTERN_WEEK_COUNT }, (_, index) => (
+				<View
+					key={index}
+					className="h-1.5 flex-1 rounded-full"
+					style={{ backgroundColor: index < valueCount ? filledColor : colors.border }}
+				/>
+			))}
+		</View>
+	);
+}
+
+export default function PendingPatternCard({ pattern, onSelectRange }) {
+	const { subject, sleepBasis, valueCount, sufficientRangeId } = pattern;
+	const neededWeeks = formatCount(MIN_PATTERN_WEEK_COUNT - valueCount, 'more week');
+
+	return (
+		<Card variant="missing" testID={`pattern-${subject}`} className="gap-2.5">
+			<View className="flex-row flex-wrap items-center justify-between gap-2">
+				<SubjectLabel subject={subject} label={getSubjectLabel(subject, sleepBasis)} />
+				{valueCount > 0 && (
+					<Text variant="secondary">
+						{valueCount} of {MIN_PATTERN_WEEK_COUNT} weeks
+					</Text>
+				)}
+			</View>
+			<WeekSegments subject={subject} valueCount={valueCount} />
+			<Text variant="secondary">
+				Needs {neededWeeks} of {isArea(subject) ? 'answers' : 'data'}.
+				{sufficientRangeId && ' A longer range already has enough.'}
+			</Text>
+			{sufficientRangeId && (
+				<Button
+					variant="secondary"
+					label={`Show ${PATTERN_RANGES[sufficientRangeId].label.toLowerCase()}`}
+					className="min-h-11"
+					onPress={() => onSelectRange(sufficientRangeId)}
+				/>
+			)}
+		</Card>
+	);
+}
