@@ -3,6 +3,8 @@ import { Stack, ThemeProvider } from 'expo-router';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import AppLifecycle from '@/components/AppLifecycle';
+import NotificationScheduler from '@/components/notifications/NotificationScheduler';
 import { SheetCloseButton } from '@/components/ui/sheet';
 import { ToastHost } from '@/components/ui/toast';
 import { FONT_SIZES } from '@/constants/theme';
@@ -10,15 +12,30 @@ import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 import { useTheme } from '@/hooks/useTheme';
 import { selectIsOnboarded } from '@/store/onboardingSlice';
 
+export { default as ErrorBoundary } from '@/components/RootErrorScreen';
+
 export const unstable_settings = { anchor: '(tabs)' };
 
 const [HEADER_FONT_SIZE] = FONT_SIZES.header;
 const HEADERLESS_OPTIONS = { headerShown: false };
 const SHEET_OPTIONS = { headerShown: false, presentation: 'modal' };
+const SHEET_ROUTES = [
+	'check-in',
+	'note/[weekId]',
+	'share/[weekId]',
+	'goal-form',
+	'moment-form',
+	'paywall',
+	'settings/reminder',
+];
 
 // iOS presents a screen opened from a sheet as another sheet, whose header has no back button.
-function getLegalScreenOptions({ navigation }) {
-	const isAboveSheet = navigation.getState().routes.some((route) => route.name === 'paywall');
+function getCloseButtonOptions({ navigation, route }) {
+	const { routes } = navigation.getState();
+	const routeIndex = routes.findIndex(({ key }) => key === route.key);
+	const isAboveSheet = routes.some(
+		({ name }, index) => index < routeIndex && SHEET_ROUTES.includes(name),
+	);
 	return Platform.OS === 'ios' && isAboveSheet ? { headerLeft: () => <SheetCloseButton /> } : {};
 }
 
@@ -41,22 +58,18 @@ export default function RootLayout() {
 			>
 				<Stack.Protected guard={isOnboarded}>
 					<Stack.Screen name="(tabs)" options={HEADERLESS_OPTIONS} />
-					<Stack.Screen name="report/[weekId]/index" />
-					<Stack.Screen name="report/[weekId]/[subject]" />
-					<Stack.Screen name="compare" />
-					<Stack.Screen name="moment/[momentId]" />
+					<Stack.Screen name="report/[weekId]/index" options={getCloseButtonOptions} />
+					<Stack.Screen name="report/[weekId]/[subject]" options={getCloseButtonOptions} />
+					<Stack.Screen name="compare" options={getCloseButtonOptions} />
+					<Stack.Screen name="moment/[momentId]" options={getCloseButtonOptions} />
 					<Stack.Screen name="settings/health" />
 					<Stack.Screen name="settings/appearance" />
 					<Stack.Screen name="settings/subscription" />
 					<Stack.Screen name="settings/backup" />
 					<Stack.Screen name="settings/export" />
-					<Stack.Screen name="check-in" options={SHEET_OPTIONS} />
-					<Stack.Screen name="note/[weekId]" options={SHEET_OPTIONS} />
-					<Stack.Screen name="share/[weekId]" options={SHEET_OPTIONS} />
-					<Stack.Screen name="goal-form" options={SHEET_OPTIONS} />
-					<Stack.Screen name="moment-form" options={SHEET_OPTIONS} />
-					<Stack.Screen name="paywall" options={SHEET_OPTIONS} />
-					<Stack.Screen name="settings/reminder" options={SHEET_OPTIONS} />
+					{SHEET_ROUTES.map((name) => (
+						<Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+					))}
 				</Stack.Protected>
 				<Stack.Protected guard={!isOnboarded}>
 					<Stack.Screen name="welcome" options={HEADERLESS_OPTIONS} />
@@ -64,11 +77,13 @@ export default function RootLayout() {
 				<Stack.Screen name="permission" />
 				<Stack.Screen name="check-in-setup" />
 				<Stack.Screen name="restore" />
-				<Stack.Screen name="privacy" options={getLegalScreenOptions} />
-				<Stack.Screen name="terms" options={getLegalScreenOptions} />
+				<Stack.Screen name="privacy" options={getCloseButtonOptions} />
+				<Stack.Screen name="terms" options={getCloseButtonOptions} />
 			</Stack>
 			<PortalHost />
 			<ToastHost />
+			<NotificationScheduler />
+			{isOnboarded && <AppLifecycle />}
 		</ThemeProvider>
 	);
 }
