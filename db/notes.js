@@ -17,3 +17,7 @@ export function upsertNotes(connection, notes) {
 	}));
 	return insertRows(connection, 'notes', rows, 'REPLACE');
 }
+
+export async function deleteNote(connection, weekId) {
+	await connection.runAsync('DELETE FROM notes WHERE week_id = ?', [weekId]);
+}

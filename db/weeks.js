@@ -27,6 +27,13 @@ export async function findLatestClosedVersion(connection) {
 	return week?.versionNumber ? week : null;
 }
 
+/** Lists every closed version, newest first. */
+export function listClosedVersions(connection) {
+	return connection.getAllAsync(
+		`${SELECT_WEEKS} WHERE status = 'closed' AND version_number IS NOT NULL ORDER BY id DESC`,
+	);
+}
+
 /** Lists the weeks of an inclusive range, oldest first. */
 export function listWeeks(connection, firstWeekId, lastWeekId) {
 	return connection.getAllAsync(`${SELECT_WEEKS} WHERE id BETWEEN ? AND ? ORDER BY id`, [

@@ -22,28 +22,39 @@ function describeRiseFromZero(change) {
 		: `You added ${formatLongDuration(change.current)} of ${getNoun(change)}`;
 }
 
-function describeMetricDifference(change) {
+/**
+ * Words an increased or decreased metric as a clause.
+ *
+ * @param {import('./classification/weekFindings').Finding} change
+ * @param {string} ending - Follows the amount, for example "than usual".
+ * @returns {string}
+ */
+export function describeMetricDifference(change, ending) {
 	const isIncrease = change.kind === 'increased';
 	const difference = Math.abs(change.current - change.reference);
 	const duration = `${formatLongDuration(difference)} ${isIncrease ? 'more' : 'less'}`;
 	const comparative = isIncrease ? 'more' : 'fewer';
-	const reference = change.referenceType === 'baseline' ? 'than usual' : 'than the week before';
 	switch (change.subject) {
 		case 'sleep_minutes':
 			return change.sleepBasis === 'in_bed'
-				? `You spent ${duration} in bed on average`
-				: `You slept ${duration} on average`;
+				? `You spent ${duration} in bed ${ending}`
+				: `You slept ${duration} ${ending}`;
 		case 'steps': {
 			const steps = formatCount(Math.round(difference), `${comparative} step`);
-			return `You walked ${steps} a day on average`;
+			return `You walked ${steps} a day ${ending}`;
 		}
 		case 'workout_count':
-			return `You did ${formatCount(difference, `${comparative} workout`)} ${reference}`;
+			return `You did ${formatCount(difference, `${comparative} workout`)} ${ending}`;
 		case 'workout_minutes':
-			return `You worked out ${duration} ${reference}`;
+			return `You worked out ${duration} ${ending}`;
 		default:
-			return `You spent ${duration} on ${getNoun(change)} ${reference}`;
+			return `You spent ${duration} on ${getNoun(change)} ${ending}`;
 	}
+}
+
+function getDifferenceEnding({ subject, referenceType }) {
+	if (SUBJECTS[subject].aggregation === 'mean') return 'on average';
+	return referenceType === 'baseline' ? 'than usual' : 'than the week before';
 }
 
 function describeMetricChange(change) {
@@ -55,7 +66,7 @@ function describeMetricChange(change) {
 		case 'fell_to_zero':
 			return `You had a week without ${getNoun(change)}`;
 		default:
-			return describeMetricDifference(change);
+			return describeMetricDifference(change, getDifferenceEnding(change));
 	}
 }
 
@@ -68,6 +79,16 @@ function describeAreaChange(change) {
 	}
 	const formatAnswer = (value) => `“${formatSubjectValue(subject, value)}”`;
 	return `${label} went from ${formatAnswer(previous)} to ${formatAnswer(current)}`;
+}
+
+/**
+ * @param {string} clause - Describes the largest change.
+ * @param {number} otherChangeCount
+ * @returns {string} The clause as a sentence that counts the other changes.
+ */
+export function completeSummary(clause, otherChangeCount) {
+	if (otherChangeCount === 0) return `${clause}.`;
+	return `${clause}, and ${formatCount(otherChangeCount, 'other thing')} changed.`;
 }
 
 /**
@@ -85,6 +106,5 @@ export function formatSummary(changes, versionNumber) {
 	const clause = isArea(largestChange.subject)
 		? describeAreaChange(largestChange)
 		: describeMetricChange(largestChange);
-	if (otherChanges.length === 0) return `${clause}.`;
-	return `${clause}, and ${formatCount(otherChanges.length, 'other thing')} changed.`;
+	return completeSummary(clause, otherChanges.length);
 }

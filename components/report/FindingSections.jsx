@@ -7,11 +7,14 @@ import { SectionFootnote, SectionHeading } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { CHANGE_KINDS } from '@/constants/changeKinds';
 
-function RowValue({ value, unit }) {
+const MUTED_VALUE_CLASSES = 'text-label text-muted-foreground';
+
+function RowValue({ previousValue, value, unit }) {
 	return (
 		<Text variant="label" className="shrink">
+			{previousValue ? <Text className={MUTED_VALUE_CLASSES}>{previousValue} → </Text> : null}
 			{value}
-			{unit ? <Text className="text-label text-muted-foreground"> {unit}</Text> : null}
+			{unit ? <Text className={MUTED_VALUE_CLASSES}> {unit}</Text> : null}
 		</Text>
 	);
 }

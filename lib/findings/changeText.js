@@ -6,6 +6,8 @@ import { formatInteger } from '@/lib/textFormats';
 
 /** @typedef {import('../classification/weekFindings').Finding} Finding */
 
+// A positive value is never rounded to "100% below".
+const MIN_PERCENT_ABOVE_ZERO = -99;
 const MOVE_SIZES = ['one step', 'two steps', 'three steps', 'four steps'];
 
 function createDifferenceHeadline({ subject, kind, current, reference }) {
@@ -41,9 +43,9 @@ export function createChangeHeadline(finding) {
  * @param {string} referenceName
  * @returns {string} For example "30% above your baseline".
  */
-export function formatRelativeChange({ deltaPct }, referenceName) {
-	const side = deltaPct > 0 ? 'above' : 'below';
-	return `${formatInteger(Math.abs(deltaPct))}% ${side} ${referenceName}`;
+export function formatRelativeChange({ deltaPct, current }, referenceName) {
+	const percent = current > 0 ? Math.max(deltaPct, MIN_PERCENT_ABOVE_ZERO) : deltaPct;
+	return `${formatInteger(Math.abs(percent))}% ${percent > 0 ? 'above' : 'below'} ${referenceName}`;
 }
 
 /**

@@ -12,9 +12,13 @@ import { getSubjectLabel } from '@/lib/subjectFormats';
  * @property {string[]} remarks - Sentences that qualify the figures.
  * @property {boolean} [isSignificant]
  * @property {import('./weeklySeries').WeeklySeries|null} [series] - The chart of a report.
- * @property {{before: Array<number|null>, after: number[]}} [bars] - The chart of a comparison.
+ * @property {{before: Array<number|null>, after: number[]}|null} [bars] - That of a comparison.
  *
- * @typedef {{value: string|null, unit?: string|null, remark?: string|null}} Row
+ * @typedef {object} Row
+ * @property {string|null} value
+ * @property {string} [previousValue]
+ * @property {string|null} [unit]
+ * @property {string|null} [remark]
  *
  * @typedef {object} Sections - Every card and row also has `subject` and `label`.
  * @property {Array<{kind: string, cards: ChangeCard[]}>} changeGroups
