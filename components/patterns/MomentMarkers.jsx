@@ -2,17 +2,19 @@ import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import ChartLabel from '@/components/patterns/ChartLabel';
+import { FONT_SIZES } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { layOutMomentLabels } from '@/lib/patterns/momentLabels';
 
-const LABEL_HEIGHT = 21;
+const [, LABEL_LINE_HEIGHT] = FONT_SIZES.caption;
+const LABEL_VERTICAL_PADDING = 2;
 
 /** A row of labels. Each marker's line extends `lineLength` below the row, behind the chart. */
 export default function MomentMarkers({ markers, chartWidth, lineLength, fontScale }) {
 	const { colors } = useTheme();
-	const labels = layOutMomentLabels(markers, { chartWidth, fontScale });
+	const { labels, lineCount } = layOutMomentLabels(markers, { chartWidth, fontScale });
 	const linePositions = [...new Set(markers.map(({ x }) => x))];
-	const height = LABEL_HEIGHT * fontScale;
+	const height = lineCount * LABEL_LINE_HEIGHT * fontScale + 2 * LABEL_VERTICAL_PADDING;
 
 	return (
 		<>
@@ -23,7 +25,9 @@ export default function MomentMarkers({ markers, chartWidth, lineLength, fontSca
 						className="absolute justify-center rounded-md bg-background px-1"
 						style={{ left, width, height }}
 					>
-						<ChartLabel className="text-center">{text}</ChartLabel>
+						<ChartLabel numberOfLines={lineCount} className="text-center">
+							{text}
+						</ChartLabel>
 					</View>
 				))}
 			</View>
