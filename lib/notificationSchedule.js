@@ -5,7 +5,7 @@ import { getWeekId, listWeekDates, listWeekIds, offsetWeekId } from '@/lib/weeks
 /** Two notifications a week stay below the 64 that iOS keeps pending. */
 const SCHEDULED_WEEK_COUNT = 12;
 const REPORT_DAY = 1;
-export const REPORT_TIME = '08:00';
+const REPORT_TIME = '08:00';
 
 /**
  * @typedef {object} ScheduledNotification

@@ -6,22 +6,30 @@ import { AppError } from '@/lib/errors';
 import { getOpenWeekId, getWeekDateRange, offsetWeekId } from '@/lib/weeks';
 import { updateVersions } from '@/services/updateVersions';
 
-async function loadCheckIn(connection, requestedWeekId, now) {
-	const storedBounds = await getWeekBounds(connection);
-	const openWeekId = getOpenWeekId(storedBounds.openWeekId, now);
-	const weekId = requestedWeekId ?? openWeekId;
+const WEEK_ID_PATTERN = /^\d{4}-W(0[1-9]|[1-4]\d|5[0-3])$/;
+
+function requireAnswerableWeek(weekId, openWeekId) {
+	if (!WEEK_ID_PATTERN.test(weekId) || weekId > openWeekId) {
+		throw new AppError('not_found', `weekId ${weekId} is malformed or after ${openWeekId}`);
+	}
 	if (weekId !== openWeekId && weekId !== offsetWeekId(openWeekId, -1)) {
 		throw new AppError(
 			'check_in_closed',
 			`weekId ${weekId} is neither the open week ${openWeekId} nor the week before it`,
 		);
 	}
-	return {
-		weekId,
-		...getWeekDateRange(weekId),
-		isClosed: weekId !== openWeekId,
-		choices: convertAnswersToChoices(await listAnswers(connection, weekId, weekId)),
-	};
+}
+
+async function loadCheckIn(connection, requestedWeekId, now) {
+	const storedBounds = await getWeekBounds(connection);
+	const openWeekId = getOpenWeekId(storedBounds.openWeekId, now);
+	const weekId = requestedWeekId ?? openWeekId;
+	requireAnswerableWeek(weekId, openWeekId);
+
+	const isClosed = weekId !== openWeekId;
+	const choices = convertAnswersToChoices(await listAnswers(connection, weekId, weekId));
+	const lockedAreas = AREAS.filter((area) => isClosed && choices[area] !== null);
+	return { weekId, ...getWeekDateRange(weekId), isClosed, choices, lockedAreas };
 }
 
 /** Returns the check-in of the open week (the default) or of the latest closed week. */
@@ -36,11 +44,11 @@ export function getCheckIn({ database, clock }, weekId) {
 export function saveCheckIn({ database, clock }, { weekId, choices }) {
 	return database.runTransaction(async (connection) => {
 		const now = clock.getNow();
-		const { isClosed, choices: storedChoices } = await loadCheckIn(connection, weekId, now);
+		const stored = await loadCheckIn(connection, weekId, now);
 		const editedAreas = AREAS.filter(
-			(area) => area in choices && choices[area] !== storedChoices[area],
+			(area) => area in choices && choices[area] !== stored.choices[area],
 		);
-		const lockedAreas = editedAreas.filter((area) => isClosed && storedChoices[area] !== null);
+		const lockedAreas = editedAreas.filter((area) => stored.lockedAreas.includes(area));
 		const savedAreas = editedAreas.filter((area) => !lockedAreas.includes(area));
 
 		for (const area of savedAreas) {
@@ -52,6 +60,6 @@ export function saveCheckIn({ database, clock }, { weekId, choices }) {
 			}
 		}
 		if (savedAreas.length > 0) await updateVersions(connection, { now, changedWeekId: weekId });
-		return { isClosed, savedAreas, lockedAreas };
+		return { isClosed: stored.isClosed, savedAreas, lockedAreas };
 	});
 }

@@ -1,0 +1,74 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import QuestionList from '@/components/checkIn/QuestionList';
+import PermissionNotice from '@/components/notifications/PermissionNotice';
+import ReminderFields from '@/components/notifications/ReminderFields';
+import { Button } from '@/components/ui/button';
+import { SectionHeading } from '@/components/ui/section';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { Text } from '@/components/ui/text';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useReminderForm } from '@/hooks/useReminderForm';
+import { completeOnboarding, markCheckInSetupOffered } from '@/store/onboardingSlice';
+import { updateSettings } from '@/store/settingsSlice';
+
+export default function CheckInSetupScreen() {
+	const dispatch = useDispatch();
+	const navigation = useNavigation();
+	const { requestPermission } = useNotificationPermission();
+	const { control, handleSubmit, formState } = useReminderForm();
+	const [isComplete, setIsComplete] = useState(false);
+
+	// The protected routes exist only after the render that follows `completeOnboarding`.
+	useEffect(() => {
+		if (isComplete) {
+			navigation.reset({ index: 1, routes: [{ name: '(tabs)' }, { name: 'check-in' }] });
+		}
+	}, [isComplete, navigation]);
+
+	function completeSetup(settings) {
+		dispatch(updateSettings(settings));
+		dispatch(markCheckInSetupOffered());
+		dispatch(completeOnboarding());
+		setIsComplete(true);
+	}
+
+	async function saveReminder(reminder) {
+		await requestPermission();
+		completeSetup({ ...reminder, reminderNotify: true });
+	}
+
+	const footer = (
+		<>
+			<Button
+				label="Set reminder"
+				icon="notifications-outline"
+				isLoading={formState.isSubmitting}
+				onPress={handleSubmit(saveReminder)}
+			/>
+			<Button
+				variant="text"
+				label="Continue without a reminder"
+				disabled={formState.isSubmitting}
+				onPress={() => completeSetup({ reminderNotify: false })}
+			/>
+		</>
+	);
+
+	return (
+		<StackScreen title="Weekly check-in" footer={footer}>
+			<Text variant="summary" role="heading">
+				Four questions a week.
+			</Text>
+			<Text className="-mt-1 mb-1 text-muted-foreground">
+				They cover what health data cannot. One tap each, and Monday’s report shows what changed.
+			</Text>
+			<QuestionList />
+			<SectionHeading title="When should Weekdiff remind you?" />
+			<PermissionNotice />
+			<ReminderFields control={control} />
+		</StackScreen>
+	);
+}
