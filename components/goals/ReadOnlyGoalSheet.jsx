@@ -15,7 +15,7 @@ export default function ReadOnlyGoalSheet({ goal }) {
 			<EmptyState
 				icon="lock-closed-outline"
 				title={getGoalTitle(goal)}
-				message="The free plan keeps your oldest goal active. Subscribe to edit this one again."
+				message="The free plan keeps your oldest goal active. With Plus, you can edit this one again."
 				action={{ label: 'See plans', onPress: () => router.push(getPaywallRoute('goals')) }}
 			/>
 		</Sheet>

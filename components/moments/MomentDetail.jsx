@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import DeleteMomentDialog from '@/components/moments/DeleteMomentDialog';
 import MomentDateline from '@/components/moments/MomentDateline';
 import MomentFindings from '@/components/moments/MomentFindings';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -13,6 +14,7 @@ import { SectionHeading } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useCloseSheet } from '@/hooks/useCloseSheet';
 import { useDateFormats } from '@/hooks/useDateFormats';
+import { MIN_PERIOD_VALUE_COUNT } from '@/lib/beforeAfter';
 import { formatElapsedWeeks, getMomentDates } from '@/lib/momentComparison';
 
 function MomentHeading({ moment }) {
@@ -32,18 +34,30 @@ function MomentHeading({ moment }) {
 	);
 }
 
-function WaitingCard({ firstComparisonDate }) {
+function ComparisonResult({ comparison, firstComparisonDate }) {
 	const { formatDate } = useDateFormats();
+	const { state, afterWeekCount, findings } = comparison;
+	const arrivalMessage = `The first comparison arrives on ${formatDate(firstComparisonDate)}, after this moment’s week and the next have ended.`;
 
+	if (state === 'waiting') {
+		return (
+			<Card variant="missing" className="p-0">
+				<EmptyState
+					icon="hourglass-outline"
+					title="Waiting for data"
+					message={arrivalMessage}
+					className="py-7"
+				/>
+			</Card>
+		);
+	}
 	return (
-		<Card variant="missing" className="p-0">
-			<EmptyState
-				icon="hourglass-outline"
-				title="Waiting for data"
-				message={`The first comparison arrives on ${formatDate(firstComparisonDate)}, after this moment’s week and the next have ended.`}
-				className="py-7"
-			/>
-		</Card>
+		<>
+			{afterWeekCount < MIN_PERIOD_VALUE_COUNT && (
+				<Banner icon="hourglass-outline" message={arrivalMessage} />
+			)}
+			<MomentFindings findings={findings} />
+		</>
 	);
 }
 
@@ -74,17 +88,15 @@ function ComparedWeeks({ moment, dates }) {
 export default function MomentDetail({ moment }) {
 	const closeScreen = useCloseSheet();
 	const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-	const { state, findings } = moment.comparison;
 	const dates = getMomentDates(moment.weekId);
 
 	return (
 		<>
 			<MomentHeading moment={moment} />
-			{state === 'waiting' ? (
-				<WaitingCard firstComparisonDate={dates.firstComparisonDate} />
-			) : (
-				<MomentFindings findings={findings} />
-			)}
+			<ComparisonResult
+				comparison={moment.comparison}
+				firstComparisonDate={dates.firstComparisonDate}
+			/>
 			<ComparedWeeks moment={moment} dates={dates} />
 			<Button
 				variant="destructive"

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import BeforeAfterBars from '@/components/charts/BeforeAfterBars';
 import { renderComponent } from '@/test/renderComponent';
 
-function renderBars(before, after) {
+function renderBars(before, after, subject = 'steps') {
 	return renderComponent(
-		<BeforeAfterBars subject="steps" before={before} after={after} summary="Steps by week" />,
+		<BeforeAfterBars subject={subject} before={before} after={after} summary="Values by week" />,
 	);
 }
 
@@ -18,6 +18,12 @@ describe('BeforeAfterBars', () => {
 		await renderBars([4000], [8000]);
 
 		expect(getBarHeights()).toEqual([22, 44]);
+	});
+
+	it('scales answers to the whole five-point scale', async () => {
+		await renderBars([1], [1], 'work');
+
+		expect(getBarHeights()).toEqual([8.8, 8.8]);
 	});
 
 	it('draws null as missing and zero as a line', async () => {
