@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/banner';
 import { QueryState } from '@/components/ui/query-state';
 import { TabListScreen } from '@/components/ui/tab-screen';
 import { useHealthRefresh } from '@/hooks/useHealthRefresh';
+import { CHANGELOG_PAGE_SIZE } from '@/lib/changelogRows';
 import { useGetChangelogInfiniteQuery } from '@/store/changelogApi';
 
 function renderVersion({ item: version, index }) {
@@ -48,6 +49,7 @@ export default function ChangelogScreen() {
 			data={versions}
 			keyExtractor={(version) => version.weekId}
 			renderItem={renderVersion}
+			initialNumToRender={CHANGELOG_PAGE_SIZE}
 			onEndReached={loadOlderVersions}
 			onRefresh={refreshHealthData}
 			isRefreshing={isRefreshing}

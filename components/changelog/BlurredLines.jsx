@@ -23,7 +23,7 @@ export default function BlurredLines({ seed }) {
 	const { colors } = useTheme();
 
 	return (
-		<View aria-hidden className="pointer-events-none -mx-1">
+		<View aria-hidden className="pointer-events-none -mx-1.5">
 			<Svg
 				width="100%"
 				height={HEIGHT}

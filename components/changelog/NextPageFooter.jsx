@@ -11,7 +11,7 @@ export default function NextPageFooter({ query }) {
 		return (
 			<Banner
 				variant="error"
-				title="Older versions could not be loaded"
+				title="Older versions did not load"
 				message="Tap to try again."
 				className="mt-2.5"
 				onPress={() => fetchNextPage()}

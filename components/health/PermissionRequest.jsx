@@ -13,15 +13,15 @@ export default function PermissionRequest({ onContinue }) {
 		<ScreenBody footer={<Button label="Continue" onPress={onContinue} />}>
 			<PermissionHeading
 				icon="heart"
-				title="Let your weeks fill themselves in"
-				message={`Weekdiff reads your last 12 weeks from ${STORE_NAME}, so there is a report for you today.`}
+				title="Start with your last 12 weeks"
+				message={`Weekdiff reads four things from ${STORE_NAME}, so your report is ready today.`}
 			/>
 			<ReadTypeList />
 			<View className="gap-3.5 px-1 pt-3">
 				<FeatureRow
 					icon="eye-outline"
 					title="Read, never written"
-					description="You choose which types to share next."
+					description="Next, you choose what to allow."
 				/>
 				<FeatureRow
 					icon="lock-closed-outline"

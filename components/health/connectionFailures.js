@@ -5,7 +5,7 @@ export const CONNECTION_FAILURES = {
 	denied: {
 		icon: 'lock-closed-outline',
 		title: 'Health access is off',
-		message: 'Weekdiff was not allowed to read your health data.',
+		message: 'Weekdiff was not allowed to read sleep, steps, workouts or mindfulness.',
 		hasReconnectSteps: true,
 	},
 	empty: {
@@ -37,7 +37,7 @@ export const CONNECTION_FAILURES = {
 	failed: {
 		icon: 'alert-circle-outline',
 		title: 'Health data could not be read',
-		message: 'The read did not finish, and nothing was lost. Try again in a moment.',
+		message: 'Nothing was changed. Keep your phone unlocked and try again.',
 		isError: true,
 	},
 };

@@ -52,6 +52,6 @@ defineScreenshot(
 	async (page) => {
 		await page.getByText('2 of 4 answered').waitFor();
 		await setFakeMode(page, 'storage', 'failing');
-		await scrollToText(page, 'Older versions could not be loaded');
+		await scrollToText(page, 'Older versions did not load');
 	},
 );
