@@ -4,9 +4,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
+import WriteFailureNotifier from '@/components/storage/WriteFailureNotifier';
 import AppThemeProvider from '@/context/AppThemeProvider';
+import DatabaseGate from '@/context/DatabaseGate';
 import { DependenciesContext } from '@/context/DependenciesContext';
-import FontGate from '@/context/FontGate';
 import { createAppStore } from '@/store/createAppStore';
 
 export default function AppProviders({ dependencies, children }) {
@@ -19,7 +20,10 @@ export default function AppProviders({ dependencies, children }) {
 					<Provider store={store}>
 						<PersistGate persistor={persistor}>
 							<AppThemeProvider>
-								<FontGate>{children}</FontGate>
+								<DatabaseGate>
+									{children}
+									<WriteFailureNotifier />
+								</DatabaseGate>
 							</AppThemeProvider>
 						</PersistGate>
 					</Provider>

@@ -1,6 +1,7 @@
-import { migrateSchema, recreateSchema } from '@/db/schema';
+import { compactFiles, migrateSchema, recreateSchema } from '@/db/schema';
 import { runInTransaction } from '@/db/transaction';
 import { AppError } from '@/lib/errors';
+import { createTaskQueue } from '@/lib/taskQueue';
 
 const CONNECTION_PRAGMAS = `
 	PRAGMA journal_mode = WAL;
@@ -28,21 +29,27 @@ async function openMigratedConnection(sqlite) {
  * fails, the next task tries again.
  */
 export function createDatabase(sqlite) {
+	const enqueueTask = createTaskQueue();
 	let connection = null;
-	let queueTail = Promise.resolve();
 
-	function enqueueTask(task) {
-		const result = queueTail.then(async () => {
+	function runQueries(task) {
+		return enqueueTask(async () => {
 			connection ??= await openMigratedConnection(sqlite);
 			return task(connection);
 		});
-		queueTail = result.catch(() => {});
-		return result;
+	}
+
+	async function closeAndDeleteFile() {
+		await connection?.closeAsync();
+		connection = null;
+		await sqlite.deleteDatabase();
 	}
 
 	return {
-		runQueries: enqueueTask,
-		runTransaction: (task) => enqueueTask(() => runInTransaction(connection, task)),
-		eraseContents: () => enqueueTask(recreateSchema),
+		runQueries,
+		runTransaction: (task) => runQueries(() => runInTransaction(connection, task)),
+		eraseContents: () => runQueries(recreateSchema),
+		compactFiles: () => runQueries(compactFiles),
+		deleteFile: () => enqueueTask(closeAndDeleteFile),
 	};
 }

@@ -24,7 +24,7 @@ export async function migrateSchema(connection) {
 	}
 }
 
-/** Drops and recreates every table, and leaves no deleted value in the database or WAL file. */
+/** Drops and recreates every table in one transaction. */
 export async function recreateSchema(connection) {
 	await runInTransaction(connection, async () => {
 		// Reverse creation order drops each table before the tables that it references.
@@ -35,6 +35,10 @@ export async function recreateSchema(connection) {
 		for (const { name } of tables) await connection.execAsync(`DROP TABLE ${name}`);
 		await applyMigrations(connection, 0);
 	});
+}
+
+/** Rewrites the database file and empties the WAL file, so that neither holds a deleted value. */
+export async function compactFiles(connection) {
 	await connection.execAsync('VACUUM');
 	await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
 }

@@ -1,28 +1,55 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import { KEY_PREFIX, persistReducer, persistStore } from 'redux-persist';
 
+import { entitlementSchema, onboardingSchema } from '@/schemas/persistedState';
+import { settingsSchema } from '@/schemas/settings';
 import { createServiceContext } from '@/services/serviceContext';
 import { api } from '@/store/api';
 import { entitlementSlice } from '@/store/entitlementSlice';
 import { onboardingSlice } from '@/store/onboardingSlice';
+import { persistenceSlice } from '@/store/persistenceSlice';
 import { settingsSlice } from '@/store/settingsSlice';
+import { createSliceStorage } from '@/store/sliceStorage';
 
-function persistSlice(slice, storage) {
-	// A `timeout` of 0 disables the timer after which redux-persist writes the initial state.
-	return persistReducer({ key: slice.name, storage, timeout: 0 }, slice.reducer);
-}
+/** The storage engine has its own serialization and timeout. */
+const PERSIST_CONFIG = { serialize: false, deserialize: false, timeout: 0 };
 
 export function createAppStore(dependencies) {
+	function persistSlice(slice, storageOptions) {
+		const storage = createSliceStorage({
+			...storageOptions,
+			slice,
+			keyValueStorage: dependencies.keyValueStorage,
+			dispatch: (action) => store.dispatch(action),
+		});
+		return {
+			reducer: persistReducer({ ...PERSIST_CONFIG, key: slice.name, storage }, slice.reducer),
+			removeStoredState: () => storage.removeItem(KEY_PREFIX + slice.name),
+		};
+	}
+
+	const settings = persistSlice(settingsSlice, { schema: settingsSchema });
+	const onboarding = persistSlice(onboardingSlice, { schema: onboardingSchema });
+	const entitlement = persistSlice(entitlementSlice, { schema: entitlementSchema, isCache: true });
+
+	async function removePersistedUserState() {
+		await settings.removeStoredState();
+		await onboarding.removeStoredState();
+	}
+
 	const store = configureStore({
 		reducer: {
 			[api.reducerPath]: api.reducer,
-			settings: persistSlice(settingsSlice, dependencies.keyValueStorage),
-			onboarding: persistSlice(onboardingSlice, dependencies.keyValueStorage),
-			entitlement: persistSlice(entitlementSlice, dependencies.keyValueStorage),
+			settings: settings.reducer,
+			onboarding: onboarding.reducer,
+			entitlement: entitlement.reducer,
+			persistence: persistenceSlice.reducer,
 		},
 		middleware: (getDefaultMiddleware) =>
 			getDefaultMiddleware({
-				thunk: { extraArgument: createServiceContext(dependencies) },
+				thunk: {
+					extraArgument: { ...createServiceContext(dependencies), removePersistedUserState },
+				},
 				// Both checks traverse the whole query cache on every action.
 				immutableCheck: false,
 				serializableCheck: false,

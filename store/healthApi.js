@@ -1,4 +1,4 @@
-import { getHealthSourceStatus } from '@/services/sourceStatus';
+import { getHealthSourceDetails, getHealthSourceStatus } from '@/services/sourceStatus';
 import { connectHealthSource, syncHealthData } from '@/services/sync/syncHealthData';
 import { api, createServiceQuery } from '@/store/api';
 
@@ -7,6 +7,10 @@ export const healthApi = api.injectEndpoints({
 		getHealthSourceStatus: build.query({
 			queryFn: createServiceQuery(getHealthSourceStatus),
 			providesTags: ['SourceStatus'],
+		}),
+		getHealthSourceDetails: build.query({
+			queryFn: createServiceQuery(getHealthSourceDetails),
+			providesTags: ['History', 'SourceStatus'],
 		}),
 		connectHealthSource: build.mutation({
 			queryFn: createServiceQuery(connectHealthSource),
@@ -21,6 +25,7 @@ export const healthApi = api.injectEndpoints({
 
 export const {
 	useGetHealthSourceStatusQuery,
+	useGetHealthSourceDetailsQuery,
 	useConnectHealthSourceMutation,
 	useSyncHealthDataMutation,
 } = healthApi;

@@ -1,8 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { resetUserState } from '@/store/resetUserState';
+
+/** `isReturningUser` is not persisted: `openDatabase` determines it at each launch. */
+const INITIAL_STATE = { isOnboarded: false, isCheckInSetupOffered: false, isReturningUser: false };
+
 export const onboardingSlice = createSlice({
 	name: 'onboarding',
-	initialState: { isOnboarded: false, isCheckInSetupOffered: false },
+	initialState: INITIAL_STATE,
 	reducers: {
 		completeOnboarding(state) {
 			state.isOnboarded = true;
@@ -10,12 +15,17 @@ export const onboardingSlice = createSlice({
 		markCheckInSetupOffered(state) {
 			state.isCheckInSetupOffered = true;
 		},
+		markReturningUser(state) {
+			state.isReturningUser = true;
+		},
 	},
+	extraReducers: (builder) => builder.addCase(resetUserState, () => INITIAL_STATE),
 	selectors: {
-		selectIsOnboarded: (state) => state.isOnboarded,
+		selectIsOnboarded: (state) => state.isOnboarded || state.isReturningUser,
 		selectIsCheckInSetupOffered: (state) => state.isCheckInSetupOffered,
 	},
 });
 
-export const { completeOnboarding, markCheckInSetupOffered } = onboardingSlice.actions;
+export const { completeOnboarding, markCheckInSetupOffered, markReturningUser } =
+	onboardingSlice.actions;
 export const { selectIsOnboarded, selectIsCheckInSetupOffered } = onboardingSlice.selectors;

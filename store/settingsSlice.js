@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { DEFAULT_SETTINGS } from '@/constants/settings';
+import { resetUserState } from '@/store/resetUserState';
 
 export const settingsSlice = createSlice({
 	name: 'settings',
@@ -8,6 +9,7 @@ export const settingsSlice = createSlice({
 	reducers: {
 		updateSettings: (state, { payload }) => ({ ...state, ...payload }),
 	},
+	extraReducers: (builder) => builder.addCase(resetUserState, () => DEFAULT_SETTINGS),
 	selectors: {
 		selectSettings: (state) => state,
 	},

@@ -1,0 +1,15 @@
+import { z } from 'zod/v3';
+
+const timestampSchema = z.string().datetime({ offset: true });
+
+export const onboardingSchema = z.object({
+	isOnboarded: z.boolean(),
+	isCheckInSetupOffered: z.boolean(),
+});
+
+export const entitlementSchema = z.object({
+	isPaid: z.boolean(),
+	plan: z.enum(['monthly', 'yearly']).nullable(),
+	expiresAt: timestampSchema.nullable(),
+	checkedAt: timestampSchema.nullable(),
+});
