@@ -1,5 +1,4 @@
-import { useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { router } from 'expo-router';
 import { useDispatch } from 'react-redux';
 
 import QuestionList from '@/components/checkIn/QuestionList';
@@ -16,23 +15,15 @@ import { updateSettings } from '@/store/settingsSlice';
 
 export default function CheckInSetupScreen() {
 	const dispatch = useDispatch();
-	const navigation = useNavigation();
 	const { requestPermission } = useNotificationPermission();
 	const { control, handleSubmit, formState } = useReminderForm();
-	const [isComplete, setIsComplete] = useState(false);
-
-	// The protected routes exist only after the render that follows `completeOnboarding`.
-	useEffect(() => {
-		if (isComplete) {
-			navigation.reset({ index: 1, routes: [{ name: '(tabs)' }, { name: 'check-in' }] });
-		}
-	}, [isComplete, navigation]);
 
 	function completeSetup(settings) {
 		dispatch(updateSettings(settings));
 		dispatch(markCheckInSetupOffered());
 		dispatch(completeOnboarding());
-		setIsComplete(true);
+		router.dismissTo('/');
+		router.push('/check-in');
 	}
 
 	async function saveReminder(reminder) {

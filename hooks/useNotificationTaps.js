@@ -25,7 +25,8 @@ export function useNotificationTaps() {
 			if (version) {
 				router.navigate(`/report/${version.weekId}`);
 			} else {
-				router.dismissTo('/');
+				if (router.canDismiss()) router.dismissAll();
+				router.navigate('/');
 			}
 		}
 

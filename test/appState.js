@@ -17,3 +17,16 @@ export async function enterForeground() {
 	await act(async () => listChangeListeners().forEach((listener) => listener('active')));
 	await flushUpdates();
 }
+
+/** Returns the rendered app to the foreground after `dayCount` days in the background. */
+export function enterForegroundAfterDays(clock, dayCount) {
+	clock.advanceDays(dayCount);
+	return enterForeground();
+}
+
+/** Advances `clock` and the fake timers together, with the app in the foreground. */
+export async function advanceTime(clock, durationMs) {
+	clock.setNow(new Date(clock.getNow().getTime() + durationMs));
+	await act(() => jest.advanceTimersByTimeAsync(durationMs));
+	await flushUpdates();
+}

@@ -1,4 +1,4 @@
-import { act, fireEvent } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import AppProviders from '@/context/AppProviders';
@@ -15,12 +15,6 @@ export async function flushUpdates() {
 	for (let frameIndex = 0; frameIndex < FLUSHED_FRAME_COUNT; frameIndex += 1) {
 		await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
 	}
-}
-
-/** Presses `element`, and resolves once the results have rendered. */
-export async function pressElement(element) {
-	fireEvent.press(element);
-	await flushUpdates();
 }
 
 /**
