@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+
+import { HEALTH_STORE_NAME } from '@/components/settings/healthStates';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { Text } from '@/components/ui/text';
+
+const TOPICS = [
+	{
+		icon: 'heart-outline',
+		title: 'What is read',
+		paragraphs: [
+			`With your permission, Weekdiff reads sleep, steps, workouts and mindful minutes from ${HEALTH_STORE_NAME} to build your reports. It never writes there, and you can turn access off at any time.`,
+		],
+	},
+	{
+		icon: 'phone-portrait-outline',
+		title: 'What is stored',
+		paragraphs: [
+			'Daily health totals, your answers, notes, goals, moments, reports and settings are stored on this phone, and all analysis runs here.',
+			'Your history is kept out of cloud backups. To move it to a new phone, back it up to a file in Settings.',
+		],
+	},
+	{
+		icon: 'paper-plane-outline',
+		title: 'What is sent',
+		paragraphs: [
+			'After an error, Weekdiff may send an anonymous report with the type of error, where in the code it happened, and the app and system versions. It holds no health data, nothing you wrote and no identifier.',
+			'Any subscription is handled by your app store, which receives none of your history.',
+		],
+	},
+	{
+		icon: 'share-outline',
+		title: 'What you share',
+		paragraphs: [
+			'A share card, backup or spreadsheet leaves this phone only when you send it. These files contain your data and are not encrypted.',
+		],
+	},
+	{
+		icon: 'trash-outline',
+		title: 'Deleting your data',
+		paragraphs: [
+			`Delete all data, in Settings, erases your history and settings from this phone. It leaves ${HEALTH_STORE_NAME}, your subscription and files you saved elsewhere as they are.`,
+		],
+	},
+];
+
+function TopicCard({ icon, title, paragraphs }) {
+	return (
+		<Card className="gap-2">
+			<View className="flex-row items-center gap-2">
+				<Icon name={icon} color="tint" />
+				<Text variant="strong" role="heading" className="shrink">
+					{title}
+				</Text>
+			</View>
+			{paragraphs.map((paragraph) => (
+				<Text key={paragraph} variant="secondary">
+					{paragraph}
+				</Text>
+			))}
+		</Card>
+	);
+}
+
+export default function PrivacyScreen() {
+	return (
+		<StackScreen title="Privacy">
+			<Text variant="summary" role="heading">
+				Your weeks stay on your phone.
+			</Text>
+			<Text className="mb-1.5 text-muted-foreground">
+				There is no account and no advertising, and your data is never sold.
+			</Text>
+			{TOPICS.map((topic) => (
+				<TopicCard key={topic.title} {...topic} />
+			))}
+		</StackScreen>
+	);
+}

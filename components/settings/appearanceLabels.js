@@ -1,0 +1,1 @@
+export const APPEARANCE_LABELS = { system: 'System', light: 'Light', dark: 'Dark' };

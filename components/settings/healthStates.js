@@ -1,0 +1,34 @@
+import { Platform } from 'react-native';
+
+export const HEALTH_STORE_NAME = Platform.select({
+	android: 'Health Connect',
+	default: 'Apple Health',
+});
+
+/** The presentation of each `state` of the source status. */
+export const HEALTH_STATES = {
+	connected: {
+		label: 'Connected',
+		icon: 'heart',
+		message: `Weekdiff reads ${HEALTH_STORE_NAME} each time you open it, and never writes to it.`,
+		actionLabel: 'Reconnect',
+	},
+	lapsed: {
+		label: 'Disconnected',
+		icon: 'heart-dislike-outline',
+		message: `${HEALTH_STORE_NAME} has stopped sharing data. Earlier weeks are kept, and new ones show health data as missing until you reconnect.`,
+		actionLabel: 'Reconnect',
+	},
+	denied: {
+		label: 'No data',
+		icon: 'heart-dislike-outline',
+		message: `Either access is turned off, or ${HEALTH_STORE_NAME} has nothing recorded yet. Your reports show health data as missing.`,
+		actionLabel: 'Connect health data',
+	},
+	not_asked: {
+		label: 'Not connected',
+		icon: 'heart-outline',
+		message: `Connect ${HEALTH_STORE_NAME} to fill in your last twelve weeks. Weekdiff only reads it.`,
+		actionLabel: 'Connect health data',
+	},
+};
