@@ -21,3 +21,10 @@ jest.mock('expo-localization', () => {
 	const getCalendars = () => [{ uses24hourClock: false }];
 	return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
 });
+
+// On Android, importing the picker throws without its native modules.
+jest.mock('@react-native-community/datetimepicker', () =>
+	require('react-native').Platform.OS === 'android'
+		? { DateTimePickerAndroid: { open: () => {} } }
+		: jest.requireActual('@react-native-community/datetimepicker'),
+);
