@@ -12,7 +12,7 @@ const FONTS = {
 	semibold: { family: semibold, lineHeightRatio: 1.3 },
 	overline: { family: semibold, lineHeightRatio: 1.3, tracking: 0.12, textTransform: 'uppercase' },
 	figure: { family: semibold, lineHeightRatio: 1.22, characterWidthRatio: 0.7, tracking: -0.045 },
-	serif: { family: serif, lineHeightRatio: 1.16, characterWidthRatio: 0.46 },
+	serif: { family: serif, lineHeightRatio: 1.16, characterWidthRatio: 0.51 },
 	mono: { family: mono, lineHeightRatio: 1.35, characterWidthRatio: 0.61 },
 };
 
