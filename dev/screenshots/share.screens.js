@@ -1,4 +1,3 @@
-const { setFakeMode } = require('../playwrightActions');
 const { defineScreenshot } = require('./defineScreenshot');
 
 const LATEST = { path: '/share/2026-W53', scenario: 'twelve-weeks' };
@@ -42,7 +41,11 @@ defineScreenshot(
 
 defineScreenshot('share-failed', LATEST, async (page) => {
 	await page.getByRole('img', { name: 'Dusk card' }).waitFor();
-	await setFakeMode(page, 'storage', 'failing');
+	await page.evaluate(() => {
+		globalThis.HTMLCanvasElement.prototype.toDataURL = () => {
+			throw new Error('Injected failure of toDataURL');
+		};
+	});
 	await page.getByRole('button', { name: 'Share image' }).tap();
 	await page.getByText('The image could not be shared').waitFor();
 });
