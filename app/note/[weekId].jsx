@@ -11,7 +11,7 @@ export default function NoteScreen() {
 	const query = useGetNoteQuery(weekId);
 
 	// Once loaded, the form stays mounted, so that a failed refetch cannot discard typed text.
-	if (query.data) {
+	if (query.data && query.error?.code !== 'locked') {
 		return <NoteSheet note={query.data} />;
 	}
 	return (

@@ -43,6 +43,7 @@ function BaselineRule({ height }) {
 	);
 }
 
+/** Hours and minutes take a line each, because "5h 41m" fills a column on a small phone. */
 function DayLabel({ initial, valueText }) {
 	return (
 		<View className="flex-1 items-center">
@@ -58,7 +59,7 @@ function DayLabel({ initial, valueText }) {
 				maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
 				className="text-center text-[10px] leading-[14px] tracking-[-0.2px]"
 			>
-				{valueText ?? '–'}
+				{valueText?.replace(' ', '\n') ?? '–'}
 			</Text>
 		</View>
 	);

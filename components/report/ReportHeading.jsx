@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { useVersionDates } from '@/hooks/useVersionDates';
 
 function getRemark({ status, hasData, versionNumber }) {
-	if (status === 'open') return 'This week is still open. Its report is final on Monday.';
+	if (status === 'open') return 'This week is still open. Its full report arrives on Monday.';
 	if (!hasData) return 'No data was recorded.';
 	return versionNumber === 1
 		? 'This is your starting point. Comparisons begin with version 2.'

@@ -19,10 +19,12 @@ export default function BaselineWeeksCard({ finding, version }) {
 	if (series === null) {
 		return null;
 	}
+	const versions = `v${version.versionNumber - series.lastWeekIndex} – v${version.versionNumber}`;
+
 	return (
 		<DetailCard
 			title={finding.usualRange ? 'Against your usual range' : 'Week by week'}
-			caption={`v${version.versionNumber - series.lastWeekIndex} – v${version.versionNumber}`}
+			caption={finding.baselineSleepBasis === 'in_bed' ? `In bed, ${versions}` : versions}
 		>
 			<WeeklyLineChart subject={finding.subject} series={series} height={CHART_HEIGHT} hasPoints />
 			{finding.usualRange && <StatRow stats={listRangeStats(finding)} />}

@@ -18,6 +18,7 @@ export default function MetricDetail({ finding, report }) {
 			{WORKOUT_OPTIONS.some(({ value }) => value === finding.subject) && (
 				<SegmentedControl
 					label="Workout measure"
+					className="mb-1.5"
 					options={WORKOUT_OPTIONS}
 					value={finding.subject}
 					onChange={(subject) => router.setParams({ subject })}

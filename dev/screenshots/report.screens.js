@@ -11,6 +11,7 @@ const TALL = { viewportHeight: 1500 };
 /** Each entry is a name, launch options and a text that only that state shows. */
 const STATES = [
 	['report', { ...FULL, ...TALL, path: LATEST }, 'Edit note'],
+	['report-check-in-offer', { ...HEALTH, ...TALL, path: LATEST }, 'can still be answered'],
 	['report-quiet', { ...HEALTH, path: '/report/2026-W52' }, 'No notable change'],
 	['report-moment', { ...FULL, ...TALL, path: '/report/2026-W51' }, 'Moment on'],
 	['report-removed', { ...HEALTH, path: '/report/2026-W50' }, 'Down to none'],

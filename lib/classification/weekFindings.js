@@ -31,6 +31,8 @@ import { offsetWeekId } from '@/lib/weeks';
  * @property {number} [daysCovered] - This and the following properties are set for metrics only.
  * @property {Array<number|null>} [dailyValues]
  * @property {'asleep'|'in_bed'|null} [sleepBasis]
+ * @property {'asleep'|'in_bed'|null} [baselineSleepBasis] - Basis of `previous` and
+ *   `baselineWeeks`. It differs from `sleepBasis` only when `current` is null.
  * @property {boolean} [isSleepBasisChanged] - Whether the preceding week has the other basis.
  * @property {boolean} [isCurrentLowerBound]
  * @property {boolean} [isPreviousLowerBound]
@@ -71,6 +73,7 @@ function classifyMetric(metric, samples, { weekId, precedingWeekId }) {
 		daysCovered: sample.daysCovered,
 		dailyValues: sample.dailyValues,
 		sleepBasis: sample.sleepBasis,
+		baselineSleepBasis: latestSample?.sleepBasis ?? null,
 	};
 }
 

@@ -1,5 +1,5 @@
 import { classifyWeek } from '@/lib/classification/weekFindings';
-import { createHistory, findRecord } from '@/lib/history';
+import { createHistory } from '@/lib/history';
 
 /**
  * @typedef {{weekId: string, versionNumber: number}} Version
@@ -10,10 +10,10 @@ import { createHistory, findRecord } from '@/lib/history';
  * @property {import('../classification/weekFindings').Finding[]} findings - Without baselines.
  */
 
-function adaptFinding(finding, olderRecord) {
+function adaptFinding(finding) {
 	if (finding.reason === 'small_move') return { ...finding, kind: 'changed' };
 	// Only the older value is displayed, so its basis labels the row.
-	if (finding.kind === 'missing') return { ...finding, sleepBasis: olderRecord.sleepBasis };
+	if (finding.kind === 'missing') return { ...finding, sleepBasis: finding.baselineSleepBasis };
 	return finding;
 }
 
@@ -29,9 +29,6 @@ export function createComparison(records, versions) {
 	const [olderVersion, newerVersion] = [...versions].sort(
 		(first, second) => first.versionNumber - second.versionNumber,
 	);
-	const history = createHistory(records);
-	const findings = classifyWeek(history, newerVersion.weekId, olderVersion.weekId).map((finding) =>
-		adaptFinding(finding, findRecord(history[finding.subject], olderVersion.weekId)),
-	);
-	return { olderVersion, newerVersion, findings };
+	const findings = classifyWeek(createHistory(records), newerVersion.weekId, olderVersion.weekId);
+	return { olderVersion, newerVersion, findings: findings.map(adaptFinding) };
 }

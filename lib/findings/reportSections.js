@@ -43,9 +43,9 @@ function formatAnswerGapRemark({ subject, previous, baselineWeeks }, weekId) {
 }
 
 function formatMinutesRemark(minutes) {
-	const { subject, kind, previous, reason } = minutes;
+	const { kind, reason } = minutes;
 	if (kind === 'removed') {
-		return `Workout time: none, after ${formatSubjectValue(subject, previous)} the week before.`;
+		return `Workout time was ${formatPreviousValue(minutes).toLowerCase()} the week before.`;
 	}
 	const opening = `Workout time: ${formatCurrentValue(minutes).toLowerCase()}`;
 	return kind === 'added' ? `${opening}.` : `${opening}, ${CAPTION_FORMATTERS[reason](minutes)}.`;
