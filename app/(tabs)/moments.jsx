@@ -24,7 +24,7 @@ function NoMoments() {
 		<EmptyState
 			icon="flag-outline"
 			title="No moments yet"
-			message="Mark a new job, a move or a trip, and see the 4 weeks before it against the 4 weeks after."
+			message="Mark a new job, a move or a trip to compare the 4 weeks on each side."
 			action={ADD_ACTION}
 		/>
 	);
@@ -40,7 +40,7 @@ export default function MomentsScreen() {
 		<>
 			<TabListScreen
 				title="Moments"
-				subtitle="What happened, and what changed around it."
+				subtitle="Life events, before and after."
 				addAction={moments.length > 0 ? ADD_ACTION : undefined}
 				ListComponent={SwipeCardList}
 				items={moments}

@@ -14,7 +14,7 @@ function Bar({ value, maxValue, color }) {
 		return (
 			<View
 				testID="missing-bar"
-				className="w-2.5 rounded border border-dashed border-muted-foreground"
+				className="w-2.5 max-[359px]:w-2 rounded border border-dashed border-muted-foreground"
 				style={{ height: MISSING_BAR_HEIGHT }}
 			/>
 		);
@@ -23,7 +23,7 @@ function Bar({ value, maxValue, color }) {
 	return (
 		<View
 			testID="bar"
-			className="w-2.5 rounded"
+			className="w-2.5 max-[359px]:w-2 rounded"
 			style={{ height: Math.max(scaledHeight, MIN_BAR_HEIGHT), backgroundColor: color }}
 		/>
 	);
@@ -41,7 +41,7 @@ export default function BeforeAfterBars({ subject, before, after, summary }) {
 			accessible
 			role="img"
 			aria-label={summary}
-			className="flex-row items-end gap-1.5"
+			className="flex-row items-end gap-1.5 max-[359px]:gap-1"
 			style={{ height: CHART_HEIGHT }}
 		>
 			{values.map((value, index) => (

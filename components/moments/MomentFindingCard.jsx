@@ -35,7 +35,7 @@ export default function MomentFindingCard({ finding }) {
 				)}
 			</View>
 			<BeforeAfterRow beforeAfter={finding}>
-				<View className="flex-row gap-2 max-[359px]:gap-1">
+				<View className="flex-row flex-wrap gap-2 max-[359px]:gap-1">
 					<PeriodMean
 						label="Before"
 						value={formatSubjectValue(subject, before.mean)}

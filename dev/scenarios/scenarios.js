@@ -23,7 +23,7 @@ export async function seedFullHistory(context, weekCount) {
 	]);
 	await seedMoments(context, [
 		{ title: 'Moved across town', weekOffset: -71, dayIndex: 5 },
-		{ title: 'Adopted a dog 🐕', weekOffset: -38, dayIndex: 6 },
+		{ title: 'Adopted a dog', weekOffset: -38, dayIndex: 6 },
 		{ title: 'Started a new job', weekOffset: -9, dayIndex: 0 },
 		{ title: 'Family came to stay', weekOffset: -3, dayIndex: 4 },
 		{ title: 'Evening class begins', weekOffset: 3, dayIndex: 1 },

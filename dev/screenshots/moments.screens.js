@@ -4,7 +4,7 @@ const { swipeLeft } = require('./swipeLeft');
 
 const POPULATED = { path: '/moments', scenario: 'two-years' };
 const EMPTY = { path: '/moments', scenario: 'no-data' };
-const LONG_TITLE = 'Moved to Reykjavík with the whole family and two old cats 🐈';
+const LONG_TITLE = 'Moved to Reykjavík with the whole family and three old cats';
 
 function pressButton(page, name) {
 	return page.getByRole('button', { name }).tap();
