@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import TierLabel from '@/components/billing/TierLabel';
+import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { PAID_FEATURES } from '@/constants/plans';
 import { formatCount } from '@/lib/textFormats';
@@ -15,9 +16,11 @@ function describeLockedVersions(versionCount) {
 
 export default function PaywallHeading({ featureId }) {
 	const feature = PAID_FEATURES.find(({ id }) => id === featureId) ?? HISTORY_FEATURE;
-	const { data: lockedVersionCount } = useGetLockedVersionCountQuery(undefined, {
+	const { data: lockedVersionCount, isLoading } = useGetLockedVersionCountQuery(undefined, {
 		skip: feature !== HISTORY_FEATURE,
 	});
+	const description =
+		lockedVersionCount > 0 ? describeLockedVersions(lockedVersionCount) : feature.description;
 
 	return (
 		<View className="gap-1.5">
@@ -25,9 +28,11 @@ export default function PaywallHeading({ featureId }) {
 			<Text variant="display" role="heading" className="max-[359px]:text-summary">
 				{feature.headline}
 			</Text>
-			<Text className="text-muted-foreground">
-				{lockedVersionCount > 0 ? describeLockedVersions(lockedVersionCount) : feature.description}
-			</Text>
+			{isLoading ? (
+				<Skeleton className="my-[3px] w-4/5" />
+			) : (
+				<Text className="text-muted-foreground">{description}</Text>
+			)}
 		</View>
 	);
 }

@@ -45,7 +45,7 @@ export default function PatternChart({ pattern, moments, dateLabels }) {
 					</View>
 				</View>
 				<View
-					className="flex-row justify-between"
+					className="flex-row justify-between gap-2"
 					style={{ width: plotWidth + 2 * PLOT_PADDING.left }}
 				>
 					{dateLabels.map((label, index) => (

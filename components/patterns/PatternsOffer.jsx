@@ -33,7 +33,7 @@ export default function PatternsOffer() {
 				accessible
 				role="img"
 				aria-label="Example, not your data: a chart of steps rising over 26 weeks, with a new job marked."
-				className="mt-1 rounded-[20px] bg-tint-surface p-1"
+				className="-mx-1 mt-1 rounded-[20px] bg-tint-surface p-1"
 			>
 				<View aria-hidden>
 					<Text variant="secondary" className="pb-2 pt-1 text-center font-semibold text-tint">

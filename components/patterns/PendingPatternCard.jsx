@@ -49,9 +49,9 @@ export default function PendingPatternCard({ pattern, onSelectRange }) {
 			</Text>
 			{sufficientRangeId && (
 				<Button
-					variant="secondary"
+					variant="text"
 					label={`Show ${PATTERN_RANGES[sufficientRangeId].label.toLowerCase()}`}
-					className="min-h-11"
+					className="-my-3 self-start px-0"
 					onPress={() => onSelectRange(sufficientRangeId)}
 				/>
 			)}

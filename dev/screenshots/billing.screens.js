@@ -28,7 +28,10 @@ function advanceOfflineAndWait(weekCount, text) {
 
 for (const feature of ['history', 'compare', 'patterns', 'goals', 'templates']) {
 	const path = `/paywall?feature=${feature}`;
-	defineScreenshot(`paywall-${feature}`, { ...PAYWALL, path }, waitForText('$29.99 a year'));
+	defineScreenshot(`paywall-${feature}`, { ...PAYWALL, path }, async (page) => {
+		await page.getByText('$29.99 a year').waitFor();
+		await page.getByText(/already on your phone|part of Plus|no limit/).waitFor();
+	});
 }
 
 const PAYWALL_STATES = [
