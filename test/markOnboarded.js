@@ -1,12 +1,9 @@
-import { createAppStore } from '@/store/createAppStore';
+import { createRehydratedStore } from '@/dev/createRehydratedStore';
 import { completeOnboarding } from '@/store/onboardingSlice';
 
 /** Persists the onboarding flag, so that the next `renderApp(dependencies)` skips Welcome. */
 export async function markOnboarded(dependencies) {
-	const { store, persistor } = createAppStore(dependencies);
-	await new Promise((resolve) => {
-		persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
-	});
+	const { store, persistor } = await createRehydratedStore(dependencies);
 	store.dispatch(completeOnboarding());
 	await persistor.flush();
 }
