@@ -34,7 +34,7 @@ module.exports = {
 		timezoneId: 'UTC',
 		hasTouch: true,
 		isMobile: true,
-		launchOptions: { executablePath: findChromiumExecutable() },
+		launchOptions: { executablePath: findChromiumExecutable(), args: ['--disable-gpu'] },
 	},
 	webServer: {
 		command: 'npm run dev',
