@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
 import QuestionList from '@/components/checkIn/QuestionList';
@@ -8,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { SectionHeading } from '@/components/ui/section';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { Text } from '@/components/ui/text';
+import { useDateFormats } from '@/hooks/useDateFormats';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useReminderForm } from '@/hooks/useReminderForm';
 import { completeOnboarding, markCheckInSetupOffered } from '@/store/onboardingSlice';
@@ -17,6 +19,8 @@ export default function CheckInSetupScreen() {
 	const dispatch = useDispatch();
 	const { requestPermission } = useNotificationPermission();
 	const { control, handleSubmit, formState } = useReminderForm();
+	const { reminderDay, reminderTime } = useWatch({ control });
+	const { formatWeekday, formatTime } = useDateFormats();
 
 	function completeSetup(settings) {
 		dispatch(updateSettings(settings));
@@ -33,6 +37,9 @@ export default function CheckInSetupScreen() {
 
 	const footer = (
 		<>
+			<Text variant="secondary" className="-mt-1 mb-1 text-center">
+				Every {formatWeekday(reminderDay)} at {formatTime(reminderTime)}
+			</Text>
 			<Button
 				label="Set reminder"
 				icon="notifications-outline"
@@ -54,7 +61,7 @@ export default function CheckInSetupScreen() {
 				Four questions a week.
 			</Text>
 			<Text className="-mt-1 mb-1 text-muted-foreground">
-				They cover what health data cannot. One tap each, and Monday’s report shows what changed.
+				One tap each covers what health data cannot. Monday’s report shows what changed.
 			</Text>
 			<QuestionList />
 			<SectionHeading title="When should Weekdiff remind you?" />

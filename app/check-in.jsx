@@ -25,7 +25,7 @@ const UNAVAILABLE_VIEWS = {
 	not_found: (
 		<EmptyState
 			icon="calendar-outline"
-			title="That week has no check-in"
+			title="Week not found"
 			message="It has not started yet, or the link is incomplete."
 			action={OPEN_WEEK_ACTION}
 		/>

@@ -38,14 +38,12 @@ export default function ReminderScreen() {
 			<ListGroup>
 				<SwitchRow
 					icon="alarm-outline"
-					label="Remind me to check in"
+					label="Weekly reminder"
 					isOn={notifyField.value}
 					onChange={notifyField.onChange}
 				/>
 			</ListGroup>
-			<SectionFootnote>
-				One reminder a week. It is skipped once all four questions are answered.
-			</SectionFootnote>
+			<SectionFootnote>It is skipped in a week whose check-in is already complete.</SectionFootnote>
 			{notifyField.value && (
 				<>
 					<SectionHeading title="Day and time" />

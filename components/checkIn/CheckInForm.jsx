@@ -19,9 +19,11 @@ function showSaveError({ code }) {
 	);
 }
 
-function showSaveResult({ savedAreas, lockedAreas }) {
-	if (lockedAreas.length === 0) {
+function showSaveResult({ isClosed, savedAreas, lockedAreas }) {
+	if (!isClosed) {
 		showSuccessToast('Check-in saved');
+	} else if (lockedAreas.length === 0) {
+		showSuccessToast('Check-in saved. The week has closed, so its answers are locked.');
 	} else if (savedAreas.length > 0) {
 		showSuccessToast('New answers saved. The week has closed, so earlier ones are locked.');
 	} else {
@@ -37,7 +39,9 @@ export default function CheckInForm({ checkIn }) {
 	const { control, handleSubmit, formState } = useForm({ defaultValues: storedChoices });
 	const discardGuard = useDiscardGuard(formState.isDirty);
 
-	async function submitChoices(choices) {
+	async function submitChoices(values) {
+		const editedAreas = AREAS.filter((area) => values[area] !== formState.defaultValues[area]);
+		const choices = Object.fromEntries(editedAreas.map((area) => [area, values[area]]));
 		const { data: result, error } = await saveCheckIn({ weekId, choices });
 		if (error) {
 			showSaveError(error);

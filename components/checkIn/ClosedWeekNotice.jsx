@@ -4,7 +4,7 @@ import { AREAS } from '@/constants/subjects';
 function getMessage(lockedAreaCount) {
 	if (lockedAreaCount === 0) return 'You can still answer. Each answer is locked once you save it.';
 	if (lockedAreaCount === AREAS.length) return 'Earlier answers are locked.';
-	return 'Earlier answers are locked. You can still answer the rest, once.';
+	return 'Earlier answers are locked. You can still answer the rest.';
 }
 
 export default function ClosedWeekNotice({ lockedAreaCount }) {

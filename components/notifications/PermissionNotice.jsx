@@ -31,7 +31,7 @@ export default function PermissionNotice({ isAnyEnabled = false }) {
 		return (
 			<Notice
 				title="Notifications are blocked"
-				message="Nothing will arrive until you allow Weekdiff’s notifications on this phone."
+				message="Nothing will arrive until you allow them for Weekdiff."
 				action={{ label: 'Open phone settings', onPress: openPhoneSettings }}
 			/>
 		);

@@ -7,7 +7,7 @@ import { Chip } from '@/components/ui/chip';
 import { ListGroup } from '@/components/ui/list';
 import { useDateFormats } from '@/hooks/useDateFormats';
 
-const PRESET_TIMES = ['09:00', '18:00', '21:00'];
+const PRESET_TIMES = ['09:00', '12:00', '18:00', '21:00'];
 
 /** The fields `reminderDay` and `reminderTime` of the form that owns `control`. */
 export default function ReminderFields({ control }) {
@@ -29,7 +29,7 @@ export default function ReminderFields({ control }) {
 						label={formatTime(time)}
 						isSelected={time === timeField.value}
 						onPress={() => timeField.onChange(time)}
-						className="grow justify-center px-2"
+						className="grow basis-2/5 px-4"
 					/>
 				))}
 			</View>

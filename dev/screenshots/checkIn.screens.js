@@ -54,7 +54,7 @@ const TEXT_STATES = [
 	{
 		name: 'check-in-unknown-week',
 		options: { ...CHECK_IN, path: '/check-in?weekId=unknown' },
-		text: 'That week has no check-in',
+		text: 'Week not found',
 	},
 	{ name: 'check-in-loading', options: { ...CHECK_IN, storage: 'slow' }, text: 'Check-in' },
 	{

@@ -8,7 +8,7 @@ defineScreenshot('reminder', REMINDER, async (page) => {
 });
 
 defineScreenshot('reminder-off', REMINDER, async (page) => {
-	await page.getByText('Remind me to check in').tap();
+	await page.getByText('Weekly reminder').tap();
 	await page.getByText('Day and time').waitFor({ state: 'detached' });
 });
 

@@ -60,8 +60,19 @@ describe.each(['lapsed', 'empty'])('a week that closes with the health source %s
 	});
 });
 
-describe('reconnecting', () => {
-	it('fills the lapse and regenerates its report', async () => {
+describe('connecting', () => {
+	it('renumbers the versions of earlier check-ins and keeps their answers', async () => {
+		await loadScenario('first-check-in', context);
+		context.clock.advanceDays(3);
+		await renderApp(context, { url: '/permission' });
+
+		await pressButton('Continue');
+
+		expect(screen.getByText(/compared with v4$/)).toBeOnTheScreen();
+		expect(screen.getByLabelText(/^Work, added\. Good/)).toBeOnTheScreen();
+	});
+
+	it('fills a lapse and regenerates its report', async () => {
 		context.healthSource.setMode('lapsed');
 		context.clock.advanceDays(10);
 		await renderApp(context);

@@ -75,10 +75,10 @@ describe('a link to a week that takes no answers', () => {
 		expect(screen.getByText('That week is locked')).toBeOnTheScreen();
 	});
 
-	it.each(['2027-W03', '2026-W99', 'unknown'])('says that %s has no check-in', async (weekId) => {
+	it.each(['2027-W03', '2026-W99', 'unknown'])('says that %s is not found', async (weekId) => {
 		await renderApp(context, { url: `/check-in?weekId=${weekId}` });
 
-		expect(screen.getByText('That week has no check-in')).toBeOnTheScreen();
+		expect(screen.getByText('Week not found')).toBeOnTheScreen();
 	});
 
 	it('offers the open week', async () => {

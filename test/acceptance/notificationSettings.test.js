@@ -127,7 +127,7 @@ describe('the reminder sheet', () => {
 	});
 
 	it('cancels the reminders when turned off', async () => {
-		await pressSwitch('Remind me to check in');
+		await pressSwitch('Weekly reminder');
 		await pressButton('Save');
 
 		expect(listScheduledTimes('check_in')).toEqual([]);

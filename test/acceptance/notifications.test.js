@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { loadScenario } from '@/dev/scenarios/scenarios';
 import { seedOpenAnswers } from '@/dev/scenarios/seedData';
@@ -195,6 +197,18 @@ describe('a tap on a notification', () => {
 		await pressChoices(['Work: Good']);
 
 		await tapNotification('check_in');
+
+		expect(getChoice('Work: Good')).toBeChecked();
+	});
+
+	it('keeps the choices of a check-in beneath the report', async () => {
+		await connectHealthSource(context);
+		await renderApp(context, { url: '/check-in' });
+		await pressChoices(['Work: Good']);
+		await tapNotification('report');
+
+		// iOS presents the report as a second sheet, which has no back button.
+		await (Platform.OS === 'ios' ? pressButton('Close') : act(async () => router.back()));
 
 		expect(getChoice('Work: Good')).toBeChecked();
 	});
