@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/banner';
 import { QueryState } from '@/components/ui/query-state';
 import { TabListScreen } from '@/components/ui/tab-screen';
 import { useHealthRefresh } from '@/hooks/useHealthRefresh';
+import { useNextPageRequest } from '@/hooks/useNextPageRequest';
 import { CHANGELOG_PAGE_SIZE } from '@/lib/changelogRows';
 import { useGetChangelogInfiniteQuery } from '@/store/changelogApi';
 
@@ -19,15 +20,10 @@ function renderVersion({ item: version, index }) {
 
 export default function ChangelogScreen() {
 	const query = useGetChangelogInfiniteQuery();
+	const requestNextPage = useNextPageRequest(query);
 	const { isRefreshing, refreshHealthData } = useHealthRefresh();
 	const versions = query.data?.pages.flatMap((page) => page.rows);
 	const isStale = versions?.length > 0 && query.isError && !query.isFetchNextPageError;
-
-	function loadOlderVersions() {
-		if (query.hasNextPage && !query.isError) {
-			query.fetchNextPage();
-		}
-	}
 
 	return (
 		<TabListScreen
@@ -50,7 +46,7 @@ export default function ChangelogScreen() {
 			keyExtractor={(version) => version.weekId}
 			renderItem={renderVersion}
 			initialNumToRender={CHANGELOG_PAGE_SIZE}
-			onEndReached={loadOlderVersions}
+			onEndReached={requestNextPage}
 			onRefresh={refreshHealthData}
 			isRefreshing={isRefreshing}
 			ListEmptyComponent={

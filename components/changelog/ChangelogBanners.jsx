@@ -25,7 +25,7 @@ export default function ChangelogBanners() {
 				<Banner
 					icon="unlink"
 					title="Reconnect health data"
-					message="Health metrics show as missing until then."
+					message="Until then, it shows as missing."
 					onPress={openPermission}
 				/>
 			)}

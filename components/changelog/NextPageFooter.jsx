@@ -18,7 +18,6 @@ export default function NextPageFooter({ query }) {
 			/>
 		);
 	}
-	// A button, because RTK Query ignores the list's request for a page while a refetch is pending.
 	return (
 		<Button
 			variant="text"

@@ -13,7 +13,7 @@ export default function PermissionRequest({ onContinue }) {
 		<ScreenBody footer={<Button label="Continue" onPress={onContinue} />}>
 			<PermissionHeading
 				icon="heart"
-				title="Start with your last 12 weeks"
+				title="Fill in your last 12 weeks"
 				message={`Weekdiff reads four things from ${STORE_NAME}, so your report is ready today.`}
 			/>
 			<ReadTypeList />

@@ -42,7 +42,7 @@ defineScreenshot('changelog-locked', { scenario: 'twelve-weeks' }, (page) =>
 
 defineScreenshot('changelog-older', { scenario: 'two-years', plan: 'yearly' }, async (page) => {
 	await page.getByText('Started a new job').waitFor();
-	await scrollToText(page, 'Adopted a dog 🐕');
+	await scrollToText(page, 'v1');
 });
 
 // In a short viewport, the list does not request its second page before it is scrolled.

@@ -37,6 +37,20 @@ async function spyOnRowQueries() {
 	return jest.spyOn(connection, 'getAllAsync');
 }
 
+/** Keeps a page pending at its `notes` query until the returned function is called. */
+async function suspendPageQuery(rowQueries) {
+	let resumeQuery;
+	const resumption = new Promise((resolve) => {
+		resumeQuery = resolve;
+	});
+	const { getAllAsync } = await context.database.runQueries((connection) => connection);
+	rowQueries.mockImplementation(async (sql, parameters) => {
+		if (sql.includes('FROM notes')) await resumption;
+		return getAllAsync(sql, parameters);
+	});
+	return resumeQuery;
+}
+
 function getRow(versionNumber) {
 	return screen.getByLabelText(new RegExp(`^Version ${versionNumber},`));
 }
@@ -148,6 +162,20 @@ describe('Changelog loading', () => {
 		await fireListEvent('endReached');
 
 		expect(countLoadedVersions()).toBe(24);
+	});
+
+	it('loads a page that was requested during a refetch', async () => {
+		await seedVersions(14);
+		const rowQueries = await spyOnRowQueries();
+		await renderApp(dependencies);
+		const resumeQuery = await suspendPageQuery(rowQueries);
+		await fireListEvent('refresh');
+		await fireListEvent('endReached');
+
+		resumeQuery();
+		await flushUpdates();
+
+		expect(countLoadedVersions()).toBe(14);
 	});
 
 	it('offers no older versions after the last page', async () => {
