@@ -11,7 +11,8 @@ function toKebabCase(name) {
 module.exports = {
 	content: {
 		relative: true,
-		files: ['./{app,components,context,dev}/**/*.{js,jsx}'],
+		// One pattern per directory: a pattern that starts at the root makes Tailwind watch node_modules.
+		files: ['app', 'components', 'context', 'dev'].map((name) => `./${name}/**/*.{js,jsx}`),
 	},
 	presets: [require('nativewind/preset')],
 	darkMode: 'class',
