@@ -1,5 +1,4 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { parseISO } from 'date-fns/parseISO';
 
 /**
  * @typedef {{start: number, end: number}} Interval - Epoch milliseconds.
@@ -10,15 +9,16 @@ import { parseISO } from 'date-fns/parseISO';
  *
  * Drops a sample with an unparsable timestamp, or an `end` that is not after its `start`.
  *
- * @param {Array<{start: string, end: string}>} samples - Other properties are retained.
+ * @param {Array<{start: string, end: string}>} samples - In ECMAScript's date-time format, which
+ *   is local time without an offset. Other properties are retained.
  * @returns {Interval[]} Sorted by `start`, then by `end`.
  */
 export function parseIntervals(samples) {
 	return samples
 		.map((sample) => ({
 			...sample,
-			start: parseISO(String(sample.start)).getTime(),
-			end: parseISO(String(sample.end)).getTime(),
+			start: Date.parse(sample.start),
+			end: Date.parse(sample.end),
 		}))
 		.filter(({ start, end }) => end > start)
 		.sort((first, second) => first.start - second.start || first.end - second.end);

@@ -36,6 +36,12 @@ function callHealthKit(methodName, ...parameters) {
 	});
 }
 
+/** Replies have offsets such as `+0200`; ECMAScript's date-time format requires `+02:00`. */
+function createInterval(start, end) {
+	const addOffsetColon = (timestamp) => timestamp.replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+	return { start: addOffsetColon(start), end: addOffsetColon(end) };
+}
+
 /** Sums hourly totals, because a 1440-minute period drifts at a daylight saving transition. */
 async function readSteps(range) {
 	const hourlyTotals = await callHealthKit('getDailyStepCountSamples', range);
@@ -54,8 +60,7 @@ async function readSleep(range) {
 	return samples
 		.filter(({ value }) => value in STAGE_BY_SLEEP_VALUE)
 		.map(({ startDate, endDate, value }) => ({
-			start: startDate,
-			end: endDate,
+			...createInterval(startDate, endDate),
 			stage: STAGE_BY_SLEEP_VALUE[value],
 		}));
 }
@@ -63,15 +68,14 @@ async function readSleep(range) {
 async function readWorkouts(range) {
 	const { data: workouts } = await callHealthKit('getAnchoredWorkouts', range);
 	return workouts.map(({ start, end, duration }) => ({
-		start,
-		end,
+		...createInterval(start, end),
 		minutes: duration / secondsInMinute,
 	}));
 }
 
 async function readMindfulSessions(range) {
 	const sessions = await callHealthKit('getMindfulSession', range);
-	return sessions.map(({ startDate, endDate }) => ({ start: startDate, end: endDate }));
+	return sessions.map(({ startDate, endDate }) => createInterval(startDate, endDate));
 }
 
 const READER_BY_METRIC = {

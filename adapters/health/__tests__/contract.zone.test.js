@@ -63,6 +63,15 @@ describe.each(SOURCE_FIXTURES)('HealthSource of %s', (_name, createFixture) => {
 			expect(samples.map(parseTimes)).toEqual([{ ...parseTimes(WORKOUT), minutes: 45 }]);
 		});
 
+		it.each(['sleep_minutes', 'workout_count', 'mindful_minutes'])(
+			'returns ECMAScript timestamps for %s',
+			async (metric) => {
+				const timestamp = expect.stringMatching(/^[\d-]{10}T[\d:.]+(Z|[+-]\d\d:\d\d)?$/);
+
+				expect(await readWeek(metric)).toMatchObject([{ start: timestamp, end: timestamp }]);
+			},
+		);
+
 		it('returns mindful intervals', async () => {
 			const samples = await readWeek('mindful_minutes');
 
