@@ -7,6 +7,14 @@ export function listMoments(connection) {
 	return connection.getAllAsync(`${SELECT_MOMENTS} ORDER BY date, rowid`);
 }
 
+/** Lists up to `limit` moments, newest first, after skipping `offset`. */
+export function listLatestMoments(connection, { limit, offset }) {
+	return connection.getAllAsync(
+		`${SELECT_MOMENTS} ORDER BY date DESC, rowid DESC LIMIT ? OFFSET ?`,
+		[limit, offset],
+	);
+}
+
 /** Lists the moments of an inclusive range of `yyyy-MM-dd` dates, oldest first. */
 export function listMomentsBetween(connection, startDate, endDate) {
 	return connection.getAllAsync(

@@ -1,7 +1,8 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { showErrorToast } from '@/components/ui/toast';
-import { useSyncHealthDataMutation } from '@/store/healthApi';
+import { syncInBackground } from '@/store/lifecycleThunks';
 
 const READ_FAILURE_MESSAGES = {
 	failed: 'Health data could not be read',
@@ -11,13 +12,12 @@ const READ_FAILURE_MESSAGES = {
 
 /** Returns the state and the handler of pull to refresh. A failure shows a toast. */
 export function useHealthRefresh() {
-	const [syncHealthData] = useSyncHealthDataMutation();
-	// RefreshControl needs this in the next render; the mutation's `isLoading` follows a frame later.
+	const dispatch = useDispatch();
 	const [isRefreshing, setIsRefreshing] = useState(false);
 
 	async function refreshHealthData() {
 		setIsRefreshing(true);
-		const { data: readStatus, error } = await syncHealthData();
+		const { data: readStatus, error } = await dispatch(syncInBackground());
 		setIsRefreshing(false);
 		if (error) {
 			showErrorToast('Your versions could not be refreshed');

@@ -1,10 +1,18 @@
-import { deleteMoment, findMoment, insertMoments, listMoments, updateMoment } from '@/db/moments';
+import {
+	deleteMoment,
+	findMoment,
+	insertMoments,
+	listLatestMoments,
+	updateMoment,
+} from '@/db/moments';
 import { findWeek } from '@/db/weeks';
 import { AppError } from '@/lib/errors';
 import { compareAroundMoment } from '@/lib/momentComparison';
 import { getWeekIdOfDate } from '@/lib/weeks';
 import { momentSchema } from '@/schemas/moment';
 import { loadOpenWeekId, loadPeriods } from '@/services/loadPeriods';
+
+const PAGE_SIZE = 8;
 
 async function requireMoment(connection, momentId) {
 	const moment = await findMoment(connection, momentId);
@@ -25,15 +33,17 @@ async function addComparison(connection, moment, openWeekId) {
 	};
 }
 
-/** Returns every moment with its version and comparison, newest first. */
-export function getMoments({ database, clock }) {
+/** Returns one page of moments with their versions and comparisons, newest first. */
+export function getMomentsPage({ database, clock }, pageIndex) {
 	return database.runQueries(async (connection) => {
 		const openWeekId = await loadOpenWeekId(connection, clock);
-		const moments = [];
-		for (const moment of await listMoments(connection)) {
-			moments.push(await addComparison(connection, moment, openWeekId));
+		const range = { limit: PAGE_SIZE + 1, offset: pageIndex * PAGE_SIZE };
+		const moments = await listLatestMoments(connection, range);
+		const rows = [];
+		for (const moment of moments.slice(0, PAGE_SIZE)) {
+			rows.push(await addComparison(connection, moment, openWeekId));
 		}
-		return moments.reverse();
+		return { rows, hasNextPage: moments.length > PAGE_SIZE };
 	});
 }
 

@@ -38,3 +38,22 @@ export function createServiceQuery(service) {
 		}
 	};
 }
+
+/** Creates an infinite query over `service(context, pageIndex)`, which gives `hasNextPage`. */
+export function createPagedQuery(service) {
+	return {
+		infiniteQueryOptions: {
+			initialPageParam: 0,
+			getNextPageParam: (lastPage, pages) => (lastPage.hasNextPage ? pages.length : undefined),
+		},
+		queryFn: createServiceQuery((context, { pageParam }) => service(context, pageParam)),
+	};
+}
+
+/**
+ * Creates a thunk that calls a service and resolves to `{ data }` or `{ error }`. Background work
+ * is not a mutation, because RTK Query defers every tag invalidation while one is pending.
+ */
+export function createServiceThunk(service, argument) {
+	return (dispatch, getState, extra) => createServiceQuery(service)(argument, { extra, getState });
+}

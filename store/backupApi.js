@@ -2,7 +2,7 @@ import { shareBackupFile, shareCsvFile } from '@/services/backup/exportFiles';
 import { pickBackupFile, restoreBackup } from '@/services/backup/restoreBackup';
 import { api, createServiceQuery } from '@/store/api';
 
-export const backupApi = api.injectEndpoints({
+const backupApi = api.injectEndpoints({
 	endpoints: (build) => ({
 		shareBackupFile: build.mutation({ queryFn: createServiceQuery(shareBackupFile) }),
 		shareCsvFile: build.mutation({ queryFn: createServiceQuery(shareCsvFile) }),

@@ -6,7 +6,7 @@ import {
 	purchasePlan,
 	restorePurchases,
 } from '@/services/billing';
-import { api, createServiceQuery } from '@/store/api';
+import { api, createServiceQuery, createServiceThunk } from '@/store/api';
 import { cacheEntitlement, selectEntitlement } from '@/store/entitlementSlice';
 
 function replaceEntitlement(dispatch, entitlement) {
@@ -42,12 +42,7 @@ export const {
 	useRestorePurchasesMutation,
 } = billingApi;
 
-/**
- * Creates a thunk that replaces the cache with the store's answer, and keeps it on a failure.
- *
- * It is not a mutation, because RTK Query defers every tag invalidation while one is pending: a
- * slow store would then delay the updates of all other screens.
- */
+/** Creates a thunk that replaces the cache with the store's answer, and keeps it on a failure. */
 export function refreshEntitlement() {
 	return async (dispatch, getState, extra) => {
 		const initialEntitlement = selectEntitlement(getState());
@@ -55,7 +50,7 @@ export function refreshEntitlement() {
 			initialEntitlement.isPaid && !isEntitlementActive(initialEntitlement, extra.clock.getNow());
 		if (hasGracePeriodEnded) dispatch(api.util.invalidateTags(['Entitlement']));
 
-		const { data } = await createServiceQuery(fetchEntitlement)(undefined, { extra, getState });
+		const { data } = await dispatch(createServiceThunk(fetchEntitlement));
 		// A purchase or restore that finished in the meantime is newer than this answer.
 		const isStale = selectEntitlement(getState()) !== initialEntitlement;
 		if (data && !isStale) replaceEntitlement(dispatch, data);

@@ -1,14 +1,10 @@
 import { getChangelogPage, getHealthConnection } from '@/services/changelog';
-import { api, createServiceQuery } from '@/store/api';
+import { api, createPagedQuery, createServiceQuery } from '@/store/api';
 
-export const changelogApi = api.injectEndpoints({
+const changelogApi = api.injectEndpoints({
 	endpoints: (build) => ({
 		getChangelog: build.infiniteQuery({
-			infiniteQueryOptions: {
-				initialPageParam: 0,
-				getNextPageParam: (lastPage, pages) => (lastPage.hasNextPage ? pages.length : undefined),
-			},
-			queryFn: createServiceQuery((context, { pageParam }) => getChangelogPage(context, pageParam)),
+			...createPagedQuery(getChangelogPage),
 			providesTags: ['History', 'Notes', 'Moments', 'Entitlement'],
 		}),
 		getHealthConnection: build.query({

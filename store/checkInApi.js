@@ -1,7 +1,7 @@
 import { getCheckIn, saveCheckIn } from '@/services/checkIn';
 import { api, createServiceQuery } from '@/store/api';
 
-export const checkInApi = api.injectEndpoints({
+const checkInApi = api.injectEndpoints({
 	endpoints: (build) => ({
 		getCheckIn: build.query({
 			queryFn: createServiceQuery(getCheckIn),

@@ -1,8 +1,8 @@
 import { getHealthSourceDetails, getHealthSourceStatus } from '@/services/sourceStatus';
-import { connectHealthSource, syncHealthData } from '@/services/sync/syncHealthData';
+import { connectHealthSource } from '@/services/sync/syncHealthData';
 import { api, createServiceQuery } from '@/store/api';
 
-export const healthApi = api.injectEndpoints({
+const healthApi = api.injectEndpoints({
 	endpoints: (build) => ({
 		getHealthSourceStatus: build.query({
 			queryFn: createServiceQuery(getHealthSourceStatus),
@@ -16,10 +16,6 @@ export const healthApi = api.injectEndpoints({
 			queryFn: createServiceQuery(connectHealthSource),
 			invalidatesTags: ['History', 'SourceStatus'],
 		}),
-		syncHealthData: build.mutation({
-			queryFn: createServiceQuery(syncHealthData),
-			invalidatesTags: ['History', 'SourceStatus'],
-		}),
 	}),
 });
 
@@ -27,5 +23,4 @@ export const {
 	useGetHealthSourceStatusQuery,
 	useGetHealthSourceDetailsQuery,
 	useConnectHealthSourceMutation,
-	useSyncHealthDataMutation,
 } = healthApi;

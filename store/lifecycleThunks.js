@@ -1,14 +1,6 @@
 import { reconcileNotifications } from '@/services/notifications';
 import { syncHealthData } from '@/services/sync/syncHealthData';
-import { api, createServiceQuery } from '@/store/api';
-
-/**
- * Creates a thunk that resolves to `{ data }` or `{ error }`. Background work is not a mutation,
- * because RTK Query defers every tag invalidation while one is pending.
- */
-function createServiceThunk(service, argument) {
-	return (dispatch, getState, extra) => createServiceQuery(service)(argument, { extra, getState });
-}
+import { api, createServiceThunk } from '@/store/api';
 
 export function syncInBackground() {
 	return async (dispatch) => {

@@ -1,10 +1,10 @@
-import { getMoment, getMoments, removeMoment, saveMoment } from '@/services/moments';
-import { api, createServiceQuery } from '@/store/api';
+import { getMoment, getMomentsPage, removeMoment, saveMoment } from '@/services/moments';
+import { api, createPagedQuery, createServiceQuery } from '@/store/api';
 
 const momentsApi = api.injectEndpoints({
 	endpoints: (build) => ({
-		getMoments: build.query({
-			queryFn: createServiceQuery(getMoments),
+		getMoments: build.infiniteQuery({
+			...createPagedQuery(getMomentsPage),
 			providesTags: ['Moments', 'History'],
 		}),
 		getMoment: build.query({
@@ -23,7 +23,7 @@ const momentsApi = api.injectEndpoints({
 });
 
 export const {
-	useGetMomentsQuery,
+	useGetMomentsInfiniteQuery,
 	useGetMomentQuery,
 	useSaveMomentMutation,
 	useRemoveMomentMutation,

@@ -1,7 +1,7 @@
 import { getLatestVersion, getReport } from '@/services/reports';
 import { api, createServiceQuery } from '@/store/api';
 
-export const reportsApi = api.injectEndpoints({
+const reportsApi = api.injectEndpoints({
 	endpoints: (build) => ({
 		getLatestVersion: build.query({
 			queryFn: createServiceQuery(getLatestVersion),

@@ -18,7 +18,7 @@ async function resetStateOnSuccess(argument, { dispatch, queryFulfilled }) {
 	dispatch(api.util.resetApiState());
 }
 
-export const storageApi = api.injectEndpoints({
+const storageApi = api.injectEndpoints({
 	endpoints: (build) => ({
 		openDatabase: build.mutation({ queryFn: createServiceQuery(openDatabase) }),
 		deleteAllData: build.mutation({

@@ -1,8 +1,8 @@
 import ChangelogBanners from '@/components/changelog/ChangelogBanners';
 import EmptyChangelog from '@/components/changelog/EmptyChangelog';
 import LockedVersionRow from '@/components/changelog/LockedVersionRow';
-import NextPageFooter from '@/components/changelog/NextPageFooter';
 import VersionRow from '@/components/changelog/VersionRow';
+import NextPageFooter from '@/components/NextPageFooter';
 import { Banner } from '@/components/ui/banner';
 import { QueryState } from '@/components/ui/query-state';
 import { TabListScreen } from '@/components/ui/tab-screen';
@@ -54,7 +54,7 @@ export default function ChangelogScreen() {
 					{() => <EmptyChangelog />}
 				</QueryState>
 			}
-			ListFooterComponent={<NextPageFooter query={query} />}
+			ListFooterComponent={<NextPageFooter query={query} pluralNoun="versions" />}
 		/>
 	);
 }

@@ -3,11 +3,13 @@ import { useState } from 'react';
 
 import DeleteMomentDialog from '@/components/moments/DeleteMomentDialog';
 import MomentSummary from '@/components/moments/MomentSummary';
+import NextPageFooter from '@/components/NextPageFooter';
 import SwipeCardList from '@/components/SwipeCardList';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { TabListScreen } from '@/components/ui/tab-screen';
-import { useGetMomentsQuery } from '@/store/momentsApi';
+import { useNextPageRequest } from '@/hooks/useNextPageRequest';
+import { useGetMomentsInfiniteQuery } from '@/store/momentsApi';
 
 const ADD_ACTION = { label: 'Add a moment', onPress: () => router.push('/moment-form') };
 
@@ -31,10 +33,12 @@ function NoMoments() {
 }
 
 export default function MomentsScreen() {
-	const query = useGetMomentsQuery();
+	const query = useGetMomentsInfiniteQuery();
+	const requestNextPage = useNextPageRequest(query);
 	const [momentToDelete, setMomentToDelete] = useState(null);
 	// Without rows, the list shows the loading, error or empty state.
-	const moments = query.isSuccess ? query.data : [];
+	const hasRows = query.isSuccess || query.isFetchNextPageError;
+	const moments = hasRows ? query.data.pages.flatMap((page) => page.rows) : [];
 
 	return (
 		<>
@@ -48,6 +52,8 @@ export default function MomentsScreen() {
 				onOpen={openMoment}
 				onEdit={editMoment}
 				onDelete={setMomentToDelete}
+				onEndReached={requestNextPage}
+				ListFooterComponent={<NextPageFooter query={query} pluralNoun="moments" />}
 				ListEmptyComponent={
 					<QueryState query={query} errorTitle="Your moments could not be loaded">
 						{() => <NoMoments />}

@@ -1,17 +1,35 @@
 import { seedClosedAnswers } from '@/dev/scenarios/seedData';
-import { getMoments, saveMoment } from '@/services/moments';
+import { getMomentsPage, saveMoment } from '@/services/moments';
 import { createTestContext } from '@/test/createTestContext';
 
 const MOMENT = { title: 'Moved house', date: '2026-12-01' };
 
-describe('getMoments', () => {
+async function listFirstPage(context) {
+	return (await getMomentsPage(context, 0)).rows;
+}
+
+describe('getMomentsPage', () => {
+	it('continues with older moments on the next page', async () => {
+		const context = createTestContext();
+		for (let day = 1; day <= 9; day++) {
+			await saveMoment(context, { ...MOMENT, date: `2026-06-0${day}` });
+		}
+
+		const pages = [await getMomentsPage(context, 0), await getMomentsPage(context, 1)];
+
+		expect(pages).toMatchObject([
+			{ hasNextPage: true },
+			{ rows: [{ date: '2026-06-01' }], hasNextPage: false },
+		]);
+	});
+
 	it('lists the newest date first', async () => {
 		const context = createTestContext();
 		for (const date of ['2026-06-01', '2027-03-01', '2025-01-01']) {
 			await saveMoment(context, { ...MOMENT, date });
 		}
 
-		const moments = await getMoments(context);
+		const moments = await listFirstPage(context);
 
 		expect(moments.map(({ date }) => date)).toEqual(['2027-03-01', '2026-06-01', '2025-01-01']);
 	});
@@ -28,7 +46,7 @@ describe('getMoments', () => {
 		await seedClosedAnswers(context, 8);
 		await saveMoment(context, { ...MOMENT, date });
 
-		expect(await getMoments(context)).toMatchObject([{ versionNumber, comparison: { state } }]);
+		expect(await listFirstPage(context)).toMatchObject([{ versionNumber, comparison: { state } }]);
 	});
 });
 
@@ -40,7 +58,7 @@ describe('saveMoment', () => {
 
 			await saveMoment(context, { ...MOMENT, title: `  ${title} ` });
 
-			expect(await getMoments(context)).toMatchObject([{ title }]);
+			expect(await listFirstPage(context)).toMatchObject([{ title }]);
 		},
 	);
 
