@@ -1,8 +1,5 @@
 import { createNotificationSchedule } from '@/lib/notificationSchedule';
 
-/** The latest reconciliation of each `notifications` dependency. */
-const latestRuns = new WeakMap();
-
 export function getNotificationPermission({ notifications }) {
 	return notifications.getPermission();
 }
@@ -22,11 +19,11 @@ export function openNotificationSettings({ notifications }) {
  * when `cancelSync` is called schedules nothing.
  */
 export function reconcileNotifications(
-	{ notifications, clock, syncState },
+	{ notifications, clock, syncState, enqueueNotificationTask },
 	{ isEnabled, settings, answeredWeekId },
 ) {
 	const { cancellationCount } = syncState;
-	const run = Promise.allSettled([latestRuns.get(notifications)]).then(async () => {
+	return enqueueNotificationTask(async () => {
 		if (!isEnabled) {
 			await notifications.replaceSchedule([]);
 		} else if (cancellationCount === syncState.cancellationCount) {
@@ -36,6 +33,4 @@ export function reconcileNotifications(
 			);
 		}
 	});
-	latestRuns.set(notifications, run);
-	return run;
 }

@@ -6,6 +6,7 @@ import { useGetCheckInQuery } from '@/store/checkInApi';
 import { reconcileInBackground } from '@/store/lifecycleThunks';
 import { useGetNotificationPermissionQuery } from '@/store/notificationsApi';
 import { selectIsOnboarded } from '@/store/onboardingSlice';
+import { selectSettingsFault } from '@/store/persistenceSlice';
 import { selectSettings } from '@/store/settingsSlice';
 
 function getAnsweredWeekId(checkIn) {
@@ -22,16 +23,18 @@ export default function NotificationScheduler() {
 	const dispatch = useDispatch();
 	const isOnboarded = useSelector(selectIsOnboarded);
 	const settings = useSelector(selectSettings);
+	const areSettingsUnreadable = useSelector(selectSettingsFault) === 'unreadable';
 	const { data: permission, refetch: refetchPermission } = useGetNotificationPermissionQuery();
 	const checkInQuery = useGetCheckInQuery(undefined, { skip: !isOnboarded });
 
-	const isLoading = isOnboarded && (permission === undefined || checkInQuery.isLoading);
+	const isInputUnknown =
+		isOnboarded && (permission === undefined || checkInQuery.isLoading || areSettingsUnreadable);
 	const isEnabled = isOnboarded && permission === 'granted';
 	const answeredWeekId = getAnsweredWeekId(checkInQuery.data);
 
 	const reconcileSchedule = useCallback(() => {
-		if (!isLoading) dispatch(reconcileInBackground({ isEnabled, settings, answeredWeekId }));
-	}, [dispatch, isLoading, isEnabled, settings, answeredWeekId]);
+		if (!isInputUnknown) dispatch(reconcileInBackground({ isEnabled, settings, answeredWeekId }));
+	}, [dispatch, isInputUnknown, isEnabled, settings, answeredWeekId]);
 
 	useForegroundEffect(refetchPermission);
 	useForegroundEffect(reconcileSchedule);
