@@ -40,5 +40,6 @@ export function createSqlJsSqlite(fileBytes) {
 			database?.close();
 			database = null;
 		},
+		exportFile: () => database.export(),
 	};
 }

@@ -1,3 +1,4 @@
+import { createRehydratedStore } from '@/dev/createRehydratedStore';
 import {
 	seedClosedAnswers,
 	seedGoals,
@@ -7,7 +8,6 @@ import {
 	seedOpenAnswers,
 } from '@/dev/scenarios/seedData';
 import { createServiceContext } from '@/services/serviceContext';
-import { createAppStore } from '@/store/createAppStore';
 import { completeOnboarding, markCheckInSetupOffered } from '@/store/onboardingSlice';
 
 /** Seeds health data, answers, goals, moments and notes for `weekCount` closed weeks. */
@@ -62,15 +62,6 @@ export const SCENARIOS = {
 		seedDatabase: (context) => seedFullHistory(context, 104),
 	},
 };
-
-async function createRehydratedStore(dependencies) {
-	const { store, persistor } = createAppStore(dependencies);
-	await new Promise((resolve) => {
-		persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
-	});
-	await persistor.flush();
-	return { store, persistor };
-}
 
 async function replacePersistedState(dependencies, actions) {
 	const { persistor: previousPersistor } = await createRehydratedStore(dependencies);

@@ -8,6 +8,8 @@ const VIEWPORTS = [
 
 module.exports = defineConfig(baseConfig, {
 	testMatch: '*.screens.js',
+	fullyParallel: true,
+	workers: '75%',
 	// Playwright empties `outputDir` at startup, so concurrent runs each need their own.
 	outputDir: `../../test-results/screenshots-${process.pid}`,
 	use: { deviceScaleFactor: 2, screenshot: 'only-on-failure' },
