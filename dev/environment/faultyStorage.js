@@ -19,7 +19,8 @@ const USER_VERSION_PATTERN = /^\s*PRAGMA user_version\b/i;
  */
 export function createFaultyStorage({ sqlite, keyValueStorage }) {
 	let mode = 'working';
-	let currentConnection = null;
+	// A promise, so that a relaunch also closes a connection that is still opening.
+	let connectionPromise = null;
 
 	function throwInMode(faultMode) {
 		if (mode === faultMode) {
@@ -38,8 +39,9 @@ export function createFaultyStorage({ sqlite, keyValueStorage }) {
 	}
 
 	async function closeConnection() {
-		const connection = currentConnection;
-		currentConnection = null;
+		const closingPromise = connectionPromise;
+		connectionPromise = null;
+		const [{ value: connection }] = await Promise.allSettled([closingPromise]);
 		await connection?.closeAsync();
 	}
 
@@ -71,8 +73,9 @@ export function createFaultyStorage({ sqlite, keyValueStorage }) {
 			...sqlite,
 			async openConnection() {
 				throwInMode('unopenable');
-				currentConnection ??= await sqlite.openConnection();
-				return wrapConnection(currentConnection);
+				await closeConnection();
+				connectionPromise = sqlite.openConnection();
+				return wrapConnection(await connectionPromise);
 			},
 		},
 		keyValueStorage: {
