@@ -36,3 +36,13 @@ export async function replaceUserInputs(connection, inputs) {
 	await insertGoals(connection, inputs.goals);
 	await insertMoments(connection, inputs.moments);
 }
+
+/** Returns whether the database holds anything that the user recorded or connected. */
+export async function hasUserInputs(connection) {
+	const row = await connection.getFirstAsync(
+		`SELECT EXISTS (SELECT 1 FROM weeks)
+			OR EXISTS (SELECT 1 FROM goals)
+			OR EXISTS (SELECT 1 FROM moments) AS has_inputs`,
+	);
+	return row.has_inputs === 1;
+}

@@ -1,6 +1,7 @@
 import { mean, sum } from 'simple-statistics';
 
 import { SUBJECTS } from '@/constants/subjects';
+import { omitNulls } from '@/lib/arrays';
 import { DAYS_PER_WEEK, listWeekDates } from '@/lib/weeks';
 
 export const MIN_COVERED_DAY_COUNT = 3;
@@ -14,10 +15,6 @@ export const MIN_COVERED_DAY_COUNT = 3;
  * @property {Array<number|null>} dailyValues - Monday first.
  * @property {'asleep'|'in_bed'|null} sleepBasis - Set only on a sleep sample with a value.
  */
-
-function omitNulls(values) {
-	return values.filter((value) => value !== null);
-}
 
 /**
  * Aggregates seven daily values. Without `dailyValues`, the sample is one without data.

@@ -7,14 +7,13 @@ import { goalSchema } from '@/schemas/goal';
 import { momentSchema } from '@/schemas/moment';
 import { noteSchema } from '@/schemas/note';
 import { settingsSchema } from '@/schemas/settings';
+import { timestampSchema } from '@/schemas/timestamp';
 
 export const BACKUP_FORMAT = 'weekdiff-backup';
 export const BACKUP_FORMAT_VERSION = 1;
 
 /** Far above any real value, because whatever a health store once returned must restore. */
 const MAX_DAILY_VALUE = 1e9;
-
-const timestampSchema = z.string().datetime({ offset: true });
 
 const weekSchema = z.object({
 	id: z

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-const timestampSchema = z.string().datetime({ offset: true });
+import { timestampSchema } from '@/schemas/timestamp';
 
 export const onboardingSchema = z.object({
 	isOnboarded: z.boolean(),

@@ -1,8 +1,8 @@
-import { AREAS, METRICS } from '@/constants/subjects';
+import { SUBJECT_IDS } from '@/constants/subjects';
 import { listAnswers, listPriorAnswers } from '@/db/areaAnswers';
 import { listPriorSamples, listSamples } from '@/db/metricSamples';
 import { BASELINE_WEEK_COUNT } from '@/lib/classification/baseline';
-import { createHistory } from '@/lib/history';
+import { createHistory, isArea } from '@/lib/history';
 
 async function listRecords(connection, firstWeekId, lastWeekId) {
 	const samples = await listSamples(connection, firstWeekId, lastWeekId);
@@ -10,18 +10,14 @@ async function listRecords(connection, firstWeekId, lastWeekId) {
 	return [...samples, ...answers];
 }
 
-async function listBaselineRecords(connection, weekId) {
-	const range = { weekId, limit: BASELINE_WEEK_COUNT };
-	const records = [];
-	for (const metric of METRICS) {
-		for (const sleepBasis of metric === 'sleep_minutes' ? ['asleep', 'in_bed'] : [null]) {
-			records.push(...(await listPriorSamples(connection, { metric, sleepBasis, ...range })));
-		}
-	}
-	for (const area of AREAS) {
-		records.push(...(await listPriorAnswers(connection, { area, ...range })));
-	}
-	return records;
+/** Lists a subject's latest `limit` records with a value before `weekId`, per sleep basis. */
+export async function listPriorRecords(connection, subject, { weekId, limit }) {
+	if (isArea(subject)) return listPriorAnswers(connection, { area: subject, weekId, limit });
+
+	const listByBasis = (sleepBasis) =>
+		listPriorSamples(connection, { metric: subject, sleepBasis, weekId, limit });
+	if (subject !== 'sleep_minutes') return listByBasis(null);
+	return [...(await listByBasis('asleep')), ...(await listByBasis('in_bed'))];
 }
 
 /** Loads the samples and answers of an inclusive range of weeks. */
@@ -34,8 +30,10 @@ export async function loadHistory(connection, firstWeekId, lastWeekId) {
  * subject's baseline weeks before it. The cost does not depend on the length of the history.
  */
 export async function loadHistoryWithBaseline(connection, firstWeekId, lastWeekId) {
-	return createHistory([
-		...(await listBaselineRecords(connection, firstWeekId)),
-		...(await listRecords(connection, firstWeekId, lastWeekId)),
-	]);
+	const records = await listRecords(connection, firstWeekId, lastWeekId);
+	const baselineRange = { weekId: firstWeekId, limit: BASELINE_WEEK_COUNT };
+	for (const subject of SUBJECT_IDS) {
+		records.push(...(await listPriorRecords(connection, subject, baselineRange)));
+	}
+	return createHistory(records);
 }

@@ -1,4 +1,4 @@
-import { hasUserData } from '@/db/userData';
+import { hasUserInputs } from '@/db/userInputs';
 import { awaitWithTimeout } from '@/services/awaitWithTimeout';
 
 export const OPEN_TIMEOUT_MS = 20_000;
@@ -13,7 +13,7 @@ export const OPEN_TIMEOUT_MS = 20_000;
  */
 export function openDatabase({ database }, { isOnboarded }) {
 	const result = database.runQueries(async (connection) => ({
-		isReturningUser: isOnboarded || (await hasUserData(connection)),
+		isReturningUser: isOnboarded || (await hasUserInputs(connection)),
 	}));
 	return awaitWithTimeout(result, OPEN_TIMEOUT_MS);
 }

@@ -1,9 +1,8 @@
 import { SUBJECT_IDS } from '@/constants/subjects';
-import { listPriorAnswers } from '@/db/areaAnswers';
-import { listPriorSamples } from '@/db/metricSamples';
 import { listMomentsBetween } from '@/db/moments';
 import { findLatestClosedVersion } from '@/db/weeks';
-import { isArea, selectComparableValues } from '@/lib/history';
+import { omitNulls } from '@/lib/arrays';
+import { selectComparableValues } from '@/lib/history';
 import { findSufficientRangeId, PATTERN_RANGES } from '@/lib/patterns/ranges';
 import { computeTrend } from '@/lib/patterns/trend';
 import {
@@ -13,29 +12,22 @@ import {
 	listWeekIds,
 	offsetWeekId,
 } from '@/lib/weeks';
-import { loadHistory } from '@/services/loadHistory';
+import { listPriorRecords, loadHistory } from '@/services/loadHistory';
 import { requirePaidTier } from '@/services/paidTier';
 
 // Bounds the search for a longer range. It exceeds 12 because lower bounds are read but skipped.
 const PRIOR_RECORD_LIMIT = 52;
 
-async function listPriorRecords(connection, subject, weekId) {
-	const range = { weekId, limit: PRIOR_RECORD_LIMIT };
-	if (isArea(subject)) return listPriorAnswers(connection, { area: subject, ...range });
-
-	const listByBasis = (sleepBasis) =>
-		listPriorSamples(connection, { metric: subject, sleepBasis, ...range });
-	if (subject !== 'sleep_minutes') return listByBasis(null);
-	return [...(await listByBasis('asleep')), ...(await listByBasis('in_bed'))];
-}
-
 async function createPattern(connection, { subject, records, weekIds }) {
 	const { values, sleepBasis } = selectComparableValues(records, weekIds);
-	const valueCount = values.filter((value) => value !== null).length;
+	const valueCount = omitNulls(values).length;
 	const pattern = { subject, sleepBasis, values, valueCount, trend: computeTrend(values) };
 	if (pattern.trend !== null) return pattern;
 
-	const priorRecords = await listPriorRecords(connection, subject, weekIds[0]);
+	const priorRecords = await listPriorRecords(connection, subject, {
+		weekId: weekIds[0],
+		limit: PRIOR_RECORD_LIMIT,
+	});
 	const sufficientRangeId = findSufficientRangeId([...priorRecords, ...records], weekIds.at(-1));
 	return { ...pattern, sufficientRangeId };
 }

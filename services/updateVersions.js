@@ -2,7 +2,7 @@ import { findFirstAnsweredWeekId } from '@/db/areaAnswers';
 import { findFirstWeekIdWithValue } from '@/db/metricSamples';
 import { deleteReportsFrom, findLatestReportWeekId, insertReports } from '@/db/reports';
 import { getWeekBounds, insertWeeks, listWeeks, updateVersionNumbers } from '@/db/weeks';
-import { splitIntoBatches } from '@/lib/batches';
+import { splitIntoBatches } from '@/lib/arrays';
 import { createReport } from '@/lib/report';
 import { getEarliestWeekId, getOpenWeekId, listWeekIds, offsetWeekId } from '@/lib/weeks';
 import { loadHistoryWithBaseline } from '@/services/loadHistory';

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
-import { splitIntoBatches } from '@/lib/batches';
+import { splitIntoBatches } from '@/lib/arrays';
 import { getWeekStartTime, offsetWeekId } from '@/lib/weeks';
 import { awaitWithTimeout } from '@/services/awaitWithTimeout';
 

@@ -9,3 +9,11 @@ export function splitIntoBatches(items, batchSize) {
 		items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
 	);
 }
+
+/**
+ * @param {Array<number|null>} values
+ * @returns {number[]}
+ */
+export function omitNulls(values) {
+	return values.filter((value) => value !== null);
+}
