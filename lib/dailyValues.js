@@ -2,6 +2,13 @@ import { mergeIntervals, parseIntervals } from '@/lib/intervals';
 import { getLocalDate } from '@/lib/weeks';
 
 const MAX_SLEEP_GAP_MINUTES = 120;
+const SERIES_NAMES = {
+	sleep_minutes: 'asleepMinutes',
+	steps: 'steps',
+	workout_count: 'workoutCount',
+	workout_minutes: 'workoutMinutes',
+	mindful_minutes: 'mindfulMinutes',
+};
 
 /**
  * @typedef {Map<string, number>} DailySeries - Values by local date; a day without data is absent.
@@ -10,6 +17,14 @@ const MAX_SLEEP_GAP_MINUTES = 120;
  *   DailySeries
  * >} DailyValues
  */
+
+/**
+ * @param {import('./weeklySamples').MetricSample} sample
+ * @returns {string} The key of `DailyValues` from which the sample's days come.
+ */
+export function getSeriesName({ metric, sleepBasis }) {
+	return sleepBasis === 'in_bed' ? 'inBedMinutes' : SERIES_NAMES[metric];
+}
 
 function sumByLocalDate(timedValues) {
 	const totals = new Map();

@@ -62,7 +62,8 @@ export function isLowerBound(record) {
 export function selectComparableValues(records, weekIds) {
 	const recordsByWeekId = new Map(records.map((record) => [record.weekId, record]));
 	const weekRecords = weekIds.map((weekId) => recordsByWeekId.get(weekId));
-	const sleepBasis = weekRecords.findLast((record) => record?.sleepBasis)?.sleepBasis ?? null;
+	const latestRecord = weekRecords.findLast((record) => record && record.value !== null);
+	const sleepBasis = latestRecord?.sleepBasis ?? null;
 	const values = weekRecords.map((record) => {
 		const isComparable =
 			record && !isLowerBound(record) && (record.sleepBasis ?? null) === sleepBasis;

@@ -13,7 +13,7 @@ export const MIN_COVERED_DAY_COUNT = 3;
  * @property {number|null} value - Null exactly when `daysCovered` is below 3.
  * @property {number} daysCovered - Count of non-null `dailyValues`.
  * @property {Array<number|null>} dailyValues - Monday first.
- * @property {'asleep'|'in_bed'|null} sleepBasis - Set only on a sleep sample with a value.
+ * @property {'asleep'|'in_bed'|null} sleepBasis - Set only on a sleep sample with a covered day.
  */
 
 /**
@@ -37,7 +37,7 @@ export function createMetricSample({
 		value: hasValue ? aggregateValues(coveredValues) : null,
 		daysCovered: coveredValues.length,
 		dailyValues,
-		sleepBasis: hasValue ? sleepBasis : null,
+		sleepBasis: coveredValues.length > 0 ? sleepBasis : null,
 	};
 }
 

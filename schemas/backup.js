@@ -1,7 +1,6 @@
 import { z } from 'zod/v3';
 
 import { AREAS, METRICS, SUBJECTS } from '@/constants/subjects';
-import { createMetricSample } from '@/lib/weeklySamples';
 import { getWeekId, getWeekStartTime } from '@/lib/weeks';
 import { goalSchema } from '@/schemas/goal';
 import { momentSchema } from '@/schemas/moment';
@@ -24,7 +23,8 @@ const weekSchema = z.object({
 });
 
 function hasValidSleepBasis(sample) {
-	const isRequired = sample.metric === 'sleep_minutes' && createMetricSample(sample).value !== null;
+	const isRequired =
+		sample.metric === 'sleep_minutes' && sample.dailyValues.some((value) => value !== null);
 	return isRequired === (sample.sleepBasis !== null);
 }
 

@@ -23,7 +23,7 @@ CREATE TABLE metric_samples (
 	fetched_at TEXT NOT NULL,
 	PRIMARY KEY (week_id, metric),
 	CHECK ((value IS NULL) = (days_covered < 3)),
-	CHECK ((sleep_basis IS NOT NULL) = (metric = 'sleep_minutes' AND value IS NOT NULL))
+	CHECK ((sleep_basis IS NOT NULL) = (metric = 'sleep_minutes' AND days_covered > 0))
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX metric_samples_with_value ON metric_samples (metric, sleep_basis, week_id)
 	WHERE value IS NOT NULL;
@@ -97,6 +97,7 @@ CREATE TABLE source_status (
 	state TEXT NOT NULL CHECK (state IN ('connected', 'denied', 'not_asked', 'lapsed')),
 	last_success_at TEXT,
 	last_success_week_id TEXT,
+	restored_week_id TEXT,
 	CHECK ((last_success_at IS NULL) = (last_success_week_id IS NULL))
 ) STRICT;
 `;

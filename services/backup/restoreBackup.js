@@ -1,8 +1,10 @@
-import { getSourceStatus, setSourceStatus } from '@/db/sourceStatus';
+import { updateSourceStatus } from '@/db/sourceStatus';
 import { replaceUserInputs } from '@/db/userInputs';
 import { MAX_BACKUP_MEGABYTES, parseBackup } from '@/lib/backup/parseBackup';
 import { AppError } from '@/lib/errors';
+import { omitPartialDay } from '@/lib/restoredWeek';
 import { createMetricSample } from '@/lib/weeklySamples';
+import { getLocalDate } from '@/lib/weeks';
 import { cancelSync } from '@/services/sync/syncHealthData';
 import { updateVersions } from '@/services/updateVersions';
 
@@ -18,18 +20,30 @@ export async function pickBackupFile({ files, clock }) {
 	return { fileName: file.name, backup: parseBackup(await file.readBytes(), clock.getNow()) };
 }
 
+function createRestoredSamples(samples, { restoredWeekId, today }) {
+	return samples
+		.map((sample) => (sample.weekId === restoredWeekId ? omitPartialDay(sample, today) : sample))
+		.map((sample) => ({ ...createMetricSample(sample), fetchedAt: sample.fetchedAt }));
+}
+
 /** Replaces the database's contents with a backup from `pickBackupFile`, and derives its reports. */
 export function restoreBackup(context, { backup, onProgress }) {
 	cancelSync(context);
 	return context.database.runTransaction(async (connection) => {
-		await replaceUserInputs(connection, {
-			...backup,
-			weekIds: backup.weeks.map(({ id }) => id),
-			samples: backup.samples.map((sample) => ({ ...sample, ...createMetricSample(sample) })),
+		const now = context.clock.getNow();
+		const weekIds = backup.weeks.map(({ id }) => id);
+		const restoredWeekId = weekIds.at(-1) ?? null;
+		const samples = createRestoredSamples(backup.samples, {
+			restoredWeekId,
+			today: getLocalDate(now),
 		});
+		await replaceUserInputs(connection, { ...backup, weekIds, samples });
 		// Without a last success, the next read is a backfill, and a lapse clears no restored week.
-		const { state } = await getSourceStatus(connection);
-		await setSourceStatus(connection, { state, lastSuccessAt: null, lastSuccessWeekId: null });
-		await updateVersions(connection, { now: context.clock.getNow(), onProgress });
+		await updateSourceStatus(connection, {
+			lastSuccessAt: null,
+			lastSuccessWeekId: null,
+			restoredWeekId,
+		});
+		await updateVersions(connection, { now, onProgress });
 	});
 }

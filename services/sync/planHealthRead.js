@@ -7,9 +7,9 @@ import { getEarliestWeekId, getOpenWeekId, listWeekIds, offsetWeekId } from '@/l
 export const BACKFILL_WEEK_COUNT = 12;
 const TOTAL_METRICS = METRICS.filter((metric) => SUBJECTS[metric].aggregation === 'total');
 
-function getFirstWeekId({ openWeekId, lastSuccessWeekId, isBackfill }) {
+function getFirstWeekId({ lastSuccessWeekId, restoredWeekId }, { openWeekId, isBackfill }) {
 	const backfillWeekId = offsetWeekId(openWeekId, -BACKFILL_WEEK_COUNT);
-	if (lastSuccessWeekId === null) return backfillWeekId;
+	if (lastSuccessWeekId === null) return getEarliestWeekId([backfillWeekId, restoredWeekId]);
 	// Watches synchronize late and revise data, so the week before is read again.
 	const resumeWeekId = offsetWeekId(lastSuccessWeekId, -1);
 	return isBackfill ? getEarliestWeekId([backfillWeekId, resumeWeekId]) : resumeWeekId;
@@ -20,12 +20,12 @@ function getFirstWeekId({ openWeekId, lastSuccessWeekId, isBackfill }) {
  * the latest earlier week with samples of each total. Null until access has been requested.
  */
 export async function planHealthRead(connection, { now, isBackfill }) {
-	const { state, lastSuccessWeekId } = await getSourceStatus(connection);
-	if (state === 'not_asked') return null;
+	const status = await getSourceStatus(connection);
+	if (status.state === 'not_asked') return null;
 
 	const storedBounds = await getWeekBounds(connection);
 	const openWeekId = getOpenWeekId(storedBounds.openWeekId, now);
-	const firstWeekId = getFirstWeekId({ openWeekId, lastSuccessWeekId, isBackfill });
+	const firstWeekId = getFirstWeekId(status, { openWeekId, isBackfill });
 
 	const evidenceWeeks = [];
 	for (const metric of TOTAL_METRICS) {

@@ -5,7 +5,7 @@ import {
 	listSamples,
 	upsertSamples,
 } from '@/db/metricSamples';
-import { getSourceStatus, setSourceStatus } from '@/db/sourceStatus';
+import { getSourceStatus, updateSourceStatus } from '@/db/sourceStatus';
 import { getWeekBounds } from '@/db/weeks';
 import { reconcileSamples } from '@/lib/sampleReconciliation';
 import { getLocalDate } from '@/lib/weeks';
@@ -23,6 +23,7 @@ async function storeDailyValues(connection, read, now) {
 	const stored = {
 		samples: await listSamples(connection, firstWeekId, lastWeekId),
 		openWeekId: (await getWeekBounds(connection)).openWeekId,
+		restoredWeekId: (await getSourceStatus(connection)).restoredWeekId,
 		hasEarlierStepsOrSleep: await hasStepsOrSleepBefore(connection, firstWeekId),
 	};
 	const changedSamples = reconcileSamples({ ...read, today: getLocalDate(now) }, stored);
@@ -32,11 +33,10 @@ async function storeDailyValues(connection, read, now) {
 		connection,
 		changedSamples.map((sample) => ({ ...sample, fetchedAt })),
 	);
-	await setSourceStatus(connection, {
-		state: 'connected',
-		lastSuccessAt: fetchedAt,
-		lastSuccessWeekId: lastWeekId,
-	});
+	const success = read.isRangeEmpty
+		? {}
+		: { lastSuccessAt: fetchedAt, lastSuccessWeekId: lastWeekId };
+	await updateSourceStatus(connection, { state: 'connected', ...success });
 	return changedSamples[0]?.weekId ?? null;
 }
 
@@ -46,7 +46,7 @@ async function storeDisconnection(connection) {
 	const { lastSuccessWeekId } = status;
 	const hadData =
 		lastSuccessWeekId !== null || (await findFirstWeekIdWithValue(connection)) !== null;
-	await setSourceStatus(connection, { ...status, state: hadData ? 'lapsed' : 'denied' });
+	await updateSourceStatus(connection, { state: hadData ? 'lapsed' : 'denied' });
 	if (lastSuccessWeekId === null || status.state === 'lapsed') return null;
 	await deleteSamplesFrom(connection, lastSuccessWeekId);
 	return lastSuccessWeekId;
@@ -62,10 +62,10 @@ export async function storeHealthRead(connection, read, now) {
 	switch (read.status) {
 		case 'has_data':
 			return storeDailyValues(connection, read, now);
-		case 'empty':
-		case 'denied':
-			return storeDisconnection(connection);
-		default:
+		case 'skipped':
+		case 'failed':
 			return null;
+		default:
+			return storeDisconnection(connection);
 	}
 }

@@ -1,4 +1,4 @@
-import { getSourceStatus, setSourceStatus } from '@/db/sourceStatus';
+import { getSourceStatus, updateSourceStatus } from '@/db/sourceStatus';
 import { computeDailyValues } from '@/lib/dailyValues';
 import { hasDailyValues } from '@/lib/weeklySamples';
 import { getWeekId } from '@/lib/weeks';
@@ -27,8 +27,10 @@ async function readDailyValues({ database, healthSource }, { now, isBackfill, on
 
 	const dailyValues = computeDailyValues(samples);
 	const { weekIds } = plan;
-	if (!weekIds.some((weekId) => hasDailyValues(dailyValues, weekId))) return { status: 'empty' };
-	return { status: 'has_data', weekIds, dailyValues, readableMetrics };
+	const isRangeEmpty = !weekIds.some((weekId) => hasDailyValues(dailyValues, weekId));
+	// Earlier samples that read back show that access remains, for example during weeks of rest.
+	if (isRangeEmpty && readableMetrics.length === 0) return { status: 'empty' };
+	return { status: 'has_data', weekIds, dailyValues, readableMetrics, isRangeEmpty };
 }
 
 /** The health store is read outside the database queue, so a slow read blocks no screen. */
@@ -81,7 +83,7 @@ export async function connectHealthSource(context, { onProgress } = {}) {
 		const status = await getSourceStatus(connection);
 		if (status.state !== 'not_asked') return;
 		const state = accessStatus === 'denied' ? 'denied' : 'connected';
-		await setSourceStatus(connection, { ...status, state });
+		await updateSourceStatus(connection, { state });
 	});
 	return enqueueRun(context, { isBackfill: true, onProgress });
 }
