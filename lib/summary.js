@@ -10,10 +10,10 @@ function getNoun({ subject, sleepBasis }) {
 	return getSubjectLabel(subject, sleepBasis).toLowerCase();
 }
 
-function describeAppearedValue({ subject, sleepBasis, hasEarlierValue }) {
+function describeAppearedValue({ subject, sleepBasis, baselineWeeks }) {
 	const label = getSubjectLabel(subject, sleepBasis);
 	const verb = SUBJECTS_WITH_PLURAL_LABEL.includes(subject) ? 'are' : 'is';
-	return `${label} ${verb} ${hasEarlierValue ? 'being recorded again' : 'now being recorded'}`;
+	return `${label} ${verb} ${baselineWeeks.length > 0 ? 'being recorded again' : 'now being recorded'}`;
 }
 
 function describeRiseFromZero(change) {

@@ -35,13 +35,12 @@ function describeUsualRange({ subject, usualRange, baselineWeeks }) {
 }
 
 /** Explains why the reference is not the baseline. */
-function describeAbsentRange({ baseline, baselineWeeks, sleepBasis, isSleepBasisChanged }) {
+function describeAbsentRange({ subject, baseline, baselineWeeks }) {
 	const weekCount = baselineWeeks.length;
 	if (baseline === 0) {
 		return `Most of the ${weekCount} weeks in your baseline had none, so there is no usual range.`;
 	}
-	const qualifier =
-		isSleepBasisChanged || sleepBasis === 'in_bed' ? 'measured the same way' : 'with data';
+	const qualifier = subject === 'sleep_minutes' ? 'measured the same way' : 'with data';
 	const availability = weekCount === 0 ? 'none' : `only ${weekCount}`;
 	return `A baseline needs ${MIN_BASELINE_WEEK_COUNT} earlier weeks ${qualifier}, and this version has ${availability}.`;
 }

@@ -20,7 +20,8 @@ import { formatCount } from '@/lib/textFormats';
 import { getWeekOffset } from '@/lib/weeks';
 
 const CAPTION_FORMATTERS = {
-	value_appeared: ({ hasEarlierValue }) => (hasEarlierValue ? 'Recorded again' : 'Newly recorded'),
+	value_appeared: ({ baselineWeeks }) =>
+		baselineWeeks.length > 0 ? 'Recorded again' : 'Newly recorded',
 	rose_from_zero: () => 'After none the week before',
 	fell_to_zero: () => 'Every day was recorded',
 	outside_usual_range: (finding) => formatRelativeChange(finding, 'your baseline'),
