@@ -24,9 +24,14 @@ export function enterForegroundAfterDays(clock, dayCount) {
 	return enterForeground();
 }
 
+/** Advances the fake timers without the injected clock, and renders the results. */
+export async function advanceTimers(durationMs) {
+	await act(() => jest.advanceTimersByTimeAsync(durationMs));
+	await flushUpdates();
+}
+
 /** Advances `clock` and the fake timers together, with the app in the foreground. */
 export async function advanceTime(clock, durationMs) {
 	clock.setNow(new Date(clock.getNow().getTime() + durationMs));
-	await act(() => jest.advanceTimersByTimeAsync(durationMs));
-	await flushUpdates();
+	await advanceTimers(durationMs);
 }

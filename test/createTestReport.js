@@ -3,14 +3,12 @@ import { createReport } from '@/lib/report';
 import { offsetWeekId } from '@/lib/weeks';
 import { createWeeklyHistory, LAST_WEEK_ID } from '@/test/createWeeklyHistory';
 
-export const createPartialEntry = (value, daysCovered = 5) => ({ value, daysCovered });
-export const createInBedEntry = (value) => ({ value, sleepBasis: 'in_bed' });
-
 /** Creates the report of the last entries, in the shape that the `getReport` service returns. */
-export function createTestReport(entriesBySubject, overrides) {
+export function createTestReport(entriesBySubject, { versionNumber = 12, ...overrides } = {}) {
 	const history = createWeeklyHistory(entriesBySubject);
 	return {
-		...createReport(history, { weekId: LAST_WEEK_ID, versionNumber: 12 }),
+		...createReport(history, { weekId: LAST_WEEK_ID, versionNumber }),
+		versionNumber,
 		precedingItems: [],
 		isSourceDisconnected: false,
 		...overrides,

@@ -6,6 +6,9 @@ import { DAYS_PER_WEEK, offsetWeekId } from '@/lib/weeks';
 
 export const LAST_WEEK_ID = '2026-W53';
 
+export const createPartialEntry = (value, daysCovered = 5) => ({ value, daysCovered });
+export const createInBedEntry = (value) => ({ value, sleepBasis: 'in_bed' });
+
 function createDailyValues(metric, value, daysCovered) {
 	const isTotal = SUBJECTS[metric].aggregation === 'total';
 	return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {

@@ -10,3 +10,8 @@ export async function dumpTables(sqlite) {
 	}
 	return rowsByTable;
 }
+
+/** Returns the rows of all tables as one list. */
+export async function dumpRows(sqlite) {
+	return Object.values(await dumpTables(sqlite)).flat();
+}

@@ -3,6 +3,7 @@ import { createDatabase } from '@/db/database';
 import { insertMoments, listMoments } from '@/db/moments';
 import { insertWeeks } from '@/db/weeks';
 import { createSqlJsSqlite } from '@/dev/sqlJsSqlite';
+import { INJECTED_ERROR, rejectNextCall } from '@/test/faultInjection';
 
 const MOMENT = { title: 'Moved', date: '2026-06-01', createdAt: '2026-06-01T12:00:00.000Z' };
 const ANSWER = {
@@ -34,9 +35,9 @@ describe('createDatabase', () => {
 	it('rolls back a transaction whose task rejects', async () => {
 		const transaction = database.runTransaction(async (connection) => {
 			await insertMoments(connection, [MOMENT]);
-			throw new Error('Injected failure');
+			throw INJECTED_ERROR;
 		});
-		await expect(transaction).rejects.toThrow('Injected failure');
+		await expect(transaction).rejects.toThrow(INJECTED_ERROR);
 		expect(await database.runQueries(listMoments)).toEqual([]);
 	});
 
@@ -83,7 +84,7 @@ describe('createDatabase', () => {
 	});
 
 	it('opens the database again after a failure to open it', async () => {
-		jest.spyOn(sqlite, 'openConnection').mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
+		rejectNextCall(sqlite, 'openConnection');
 		await expect(database.runQueries(listMoments)).rejects.toMatchObject({
 			code: 'database_unopenable',
 		});

@@ -1,5 +1,6 @@
 import { computeBeforeAfter, describeWeeklyValues, listPeriodWeekIds } from '@/lib/beforeAfter';
 import { createPeriodHistory, fillPeriod } from '@/test/createPeriodHistory';
+import { createInBedEntry, createPartialEntry } from '@/test/createWeeklyHistory';
 
 function computePeriods(subject, beforeEntries, afterEntries) {
 	const { history, closedWeekIds } = createPeriodHistory(subject, beforeEntries, afterEntries);
@@ -16,7 +17,7 @@ describe('listPeriodWeekIds', () => {
 });
 
 describe('computeBeforeAfter', () => {
-	it('leaves null weeks out of a mean', () => {
+	it('excludes null weeks from a mean', () => {
 		const { before } = computePeriods('steps', [6000, null, null, 8000], fillPeriod(7000));
 
 		expect(before).toEqual({ values: [6000, null, null, 8000], mean: 7000 });
@@ -35,7 +36,7 @@ describe('computeBeforeAfter', () => {
 	});
 
 	it('skips a total with six covered days', () => {
-		const lowerBound = { value: 1, daysCovered: 6 };
+		const lowerBound = createPartialEntry(1, 6);
 
 		const { after } = computePeriods('workout_count', fillPeriod(3), [3, 3, 3, lowerBound]);
 
@@ -43,7 +44,7 @@ describe('computeBeforeAfter', () => {
 	});
 
 	it('skips sleep of another basis than the latest week', () => {
-		const inBed = { value: 500, sleepBasis: 'in_bed' };
+		const inBed = createInBedEntry(500);
 
 		expect(computePeriods('sleep_minutes', fillPeriod(420), fillPeriod(inBed))).toMatchObject({
 			sleepBasis: 'in_bed',
@@ -54,7 +55,7 @@ describe('computeBeforeAfter', () => {
 });
 
 describe('describeWeeklyValues', () => {
-	it('speaks a null week as no data', () => {
+	it('describes a null week as no data', () => {
 		const beforeAfter = computePeriods('work', [2, 2, null, 3], [4, 5]);
 
 		expect(describeWeeklyValues(beforeAfter)).toBe(

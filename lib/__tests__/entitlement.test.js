@@ -4,11 +4,11 @@ const PAID = { isPaid: true, plan: 'monthly', expiresAt: '2027-03-25T12:00:00.00
 const BEFORE_EXPIRY = new Date('2027-03-01T00:00:00Z');
 
 describe('isEntitlementActive', () => {
-	it('holds at the last moment of the grace period', () => {
+	it('is true at the last moment of the grace period', () => {
 		expect(isEntitlementActive(PAID, new Date('2027-04-01T12:00:00.000Z'))).toBe(true);
 	});
 
-	it('ends one millisecond after the grace period', () => {
+	it('is false one millisecond after the grace period', () => {
 		expect(isEntitlementActive(PAID, new Date('2027-04-01T12:00:00.001Z'))).toBe(false);
 	});
 

@@ -1,5 +1,9 @@
 import { selectComparableValues } from '@/lib/history';
-import { createWeeklyHistory } from '@/test/createWeeklyHistory';
+import {
+	createInBedEntry,
+	createPartialEntry,
+	createWeeklyHistory,
+} from '@/test/createWeeklyHistory';
 
 const WEEK_IDS = ['2026-W51', '2026-W52', '2026-W53'];
 
@@ -13,21 +17,18 @@ describe('selectComparableValues', () => {
 	});
 
 	it('skips a total that is a lower bound', () => {
-		const entries = [0, { value: 2, daysCovered: 6 }, 3];
+		const entries = [0, createPartialEntry(2, 6), 3];
 		expect(selectValues('workout_count', entries).values).toEqual([0, null, 3]);
 	});
 
 	it('keeps a mean of fewer than seven days', () => {
-		expect(selectValues('steps', [{ value: 5000, daysCovered: 3 }]).values).toEqual([
-			null,
-			null,
-			5000,
-		]);
+		expect(selectValues('steps', [createPartialEntry(5000, 3)]).values).toEqual([null, null, 5000]);
 	});
 
 	it('keeps only the basis of the latest week with sleep', () => {
-		expect(
-			selectValues('sleep_minutes', [400, { value: 500, sleepBasis: 'in_bed' }, null]),
-		).toEqual({ values: [null, 500, null], sleepBasis: 'in_bed' });
+		expect(selectValues('sleep_minutes', [400, createInBedEntry(500), null])).toEqual({
+			values: [null, 500, null],
+			sleepBasis: 'in_bed',
+		});
 	});
 });

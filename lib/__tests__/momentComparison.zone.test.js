@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { SUBJECT_IDS } from '@/constants/subjects';
 import { compareAroundMoment, getMomentDates } from '@/lib/momentComparison';
 import { createPeriodHistory, fillPeriod } from '@/test/createPeriodHistory';
+import { createInBedEntry, createPartialEntry } from '@/test/createWeeklyHistory';
 
 function comparePeriods(subject, beforeEntries, afterEntries) {
 	const { history, closedWeekIds } = createPeriodHistory(subject, beforeEntries, afterEntries);
@@ -59,13 +60,13 @@ describe('compareAroundMoment', () => {
 	});
 
 	it('reports no decrease from lower bounds', () => {
-		const lowerBound = { value: 1, daysCovered: 6 };
+		const lowerBound = createPartialEntry(1, 6);
 
 		expect(getKind('workout_count', fillPeriod(4), [4, 4, lowerBound, lowerBound])).toBeNull();
 	});
 
 	it('reports no change across sleep bases', () => {
-		const inBed = { value: 540, sleepBasis: 'in_bed' };
+		const inBed = createInBedEntry(540);
 
 		expect(getKind('sleep_minutes', fillPeriod(inBed), fillPeriod(400))).toBeNull();
 	});

@@ -48,7 +48,9 @@ describe('getChangelogPage', () => {
 
 	it('gives each row the summary of its report, across report batches', async () => {
 		const context = await createContextWithVersions(32, { isPaid: true });
-		for (const { weekId, summary } of (await getChangelogPage(context, 0)).rows) {
+		const { rows } = await getChangelogPage(context, 0);
+		expect(rows).toHaveLength(12);
+		for (const { weekId, summary } of rows) {
 			expect(await getReport(context, weekId)).toMatchObject({ summary });
 		}
 	});

@@ -1,9 +1,8 @@
-import initSqlJs from 'sql.js';
-
 import { deleteAllData } from '@/services/deleteAllData';
 import { syncHealthData } from '@/services/sync/syncHealthData';
-import { createSeededContext } from '@/test/backupHelpers';
-import { dumpTables } from '@/test/dumpTables';
+import { createSeededContext } from '@/test/createSeededContext';
+import { dumpRows, dumpTables } from '@/test/dumpTables';
+import { INJECTED_ERROR, interceptStatements, rejectCalls } from '@/test/faultInjection';
 
 /** A moment, a note, a week id and the date of a timestamp. */
 const SEEDED_VALUES = [
@@ -23,26 +22,16 @@ afterEach(() => {
 	jest.useRealTimers();
 });
 
-/** Returns the bytes of the database file, from the sql.js object behind the connection. */
-async function readDatabaseFile() {
-	const { Database } = await initSqlJs();
-	const exec = jest.spyOn(Database.prototype, 'exec');
-	await context.database.runQueries((connection) => connection.execAsync('SELECT 1'));
-	const [database] = exec.mock.contexts;
-	exec.mockRestore();
-	return Buffer.from(database.export());
-}
-
-async function findSeededValuesInFile() {
-	const fileBytes = await readDatabaseFile();
+function findSeededValuesInFile() {
+	const fileBytes = Buffer.from(context.sqlite.exportFile());
 	return SEEDED_VALUES.filter((value) => fileBytes.includes(value));
 }
 
 async function rejectStatement(sqlPrefix) {
 	const connection = await context.database.runQueries((openConnection) => openConnection);
-	const { execAsync } = connection;
-	connection.execAsync = (sql) =>
-		sql.startsWith(sqlPrefix) ? Promise.reject(new Error('SQLITE_FULL')) : execAsync(sql);
+	interceptStatements(connection, (sql) => {
+		if (sql.startsWith(sqlPrefix)) throw INJECTED_ERROR;
+	});
 }
 
 async function getRemainingSteps() {
@@ -51,14 +40,12 @@ async function getRemainingSteps() {
 }
 
 describe('deleteAllData', () => {
-	it('starts from a database file that holds the seeded values', async () => {
-		expect(await findSeededValuesInFile()).toEqual(SEEDED_VALUES);
-	});
-
 	it('leaves no deleted value in the database file', async () => {
+		expect(findSeededValuesInFile()).toEqual(SEEDED_VALUES);
+
 		await deleteAllData(context);
 
-		expect(await findSeededValuesInFile()).toEqual([]);
+		expect(findSeededValuesInFile()).toEqual([]);
 	});
 
 	it('prevents a sync in flight from writing', async () => {
@@ -70,7 +57,7 @@ describe('deleteAllData', () => {
 		await deleteAllData(context);
 		await Promise.all([sync, jest.runAllTimersAsync()]);
 
-		expect(Object.values(await dumpTables(context.sqlite)).flat()).toEqual([]);
+		expect(await dumpRows(context.sqlite)).toEqual([]);
 	});
 
 	it('keeps every row when one table fails to drop', async () => {
@@ -90,7 +77,7 @@ describe('deleteAllData', () => {
 
 	it('deletes the generated files although cancelling notifications fails', async () => {
 		await context.files.shareTextFile({ fileName: 'weekdiff.csv', text: '1' });
-		jest.spyOn(context.notifications, 'cancelAll').mockRejectedValue(new Error('Injected failure'));
+		rejectCalls(context.notifications, 'cancelAll');
 
 		await expect(deleteAllData(context)).rejects.toMatchObject({ code: 'deletion_incomplete' });
 

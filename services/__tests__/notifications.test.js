@@ -2,6 +2,7 @@ import { DEFAULT_SETTINGS } from '@/constants/settings';
 import { reconcileNotifications } from '@/services/notifications';
 import { cancelSync } from '@/services/sync/syncHealthData';
 import { createTestContext } from '@/test/createTestContext';
+import { rejectNextCall } from '@/test/faultInjection';
 
 const OPTIONS = { isEnabled: true, settings: DEFAULT_SETTINGS, answeredWeekId: null };
 
@@ -14,6 +15,7 @@ describe('reconcileNotifications', () => {
 
 	it('clears the schedule when it is not enabled', async () => {
 		await reconcileNotifications(context, OPTIONS);
+		expect(context.notifications.getSchedule()).toHaveLength(24);
 
 		await reconcileNotifications(context, { ...OPTIONS, isEnabled: false });
 
@@ -30,9 +32,7 @@ describe('reconcileNotifications', () => {
 	});
 
 	it('runs after an earlier run has failed', async () => {
-		jest
-			.spyOn(context.notifications, 'replaceSchedule')
-			.mockRejectedValueOnce(new Error('Injected failure'));
+		rejectNextCall(context.notifications, 'replaceSchedule');
 
 		await Promise.allSettled([
 			reconcileNotifications(context, OPTIONS),

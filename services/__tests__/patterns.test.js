@@ -8,7 +8,7 @@ describe('getPatterns', () => {
 		await expect(getPatterns(createTestContext(), 'all')).rejects.toMatchObject({ code: 'locked' });
 	});
 
-	it('leaves out the open week', async () => {
+	it('excludes the open week', async () => {
 		const weeks = [...Array(12).fill({ steps: 6000 }), { steps: 20_000 }];
 		const context = createTestContext({
 			isPaid: true,

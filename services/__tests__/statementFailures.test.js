@@ -3,14 +3,15 @@ import { restoreBackup } from '@/services/backup/restoreBackup';
 import { saveCheckIn } from '@/services/checkIn';
 import { createServiceContext } from '@/services/serviceContext';
 import { connectHealthSource, syncHealthData } from '@/services/sync/syncHealthData';
-import { createBackupText, createSeededContext } from '@/test/backupHelpers';
+import { createBackupText } from '@/test/backupHelpers';
 import { createHealthHistory } from '@/test/createHealthHistory';
+import { createSeededContext } from '@/test/createSeededContext';
 import { createTestContext } from '@/test/createTestContext';
 import { TEST_NOW } from '@/test/createTestDependencies';
 import { dumpTables } from '@/test/dumpTables';
+import { INJECTED_ERROR, interceptStatements } from '@/test/faultInjection';
 
 const WEEK = { steps: 6000, workouts: [30] };
-const STATEMENT_METHODS = ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync'];
 
 let backup;
 
@@ -61,13 +62,11 @@ async function injectFailure(context, failureIndex) {
 	const faultyContext = createServiceContext(context);
 	const counter = { statementCount: 0 };
 	await faultyContext.database.runQueries((connection) => {
-		for (const method of STATEMENT_METHODS) {
-			const runStatement = connection[method];
-			connection[method] = (...parameters) =>
-				counter.statementCount++ === failureIndex
-					? Promise.reject(new Error('Injected failure'))
-					: runStatement(...parameters);
-		}
+		interceptStatements(connection, () => {
+			const statementIndex = counter.statementCount;
+			counter.statementCount += 1;
+			if (statementIndex === failureIndex) throw INJECTED_ERROR;
+		});
 	});
 	return { faultyContext, counter };
 }

@@ -5,11 +5,12 @@ import { selectSettingsFault } from '@/store/persistenceSlice';
 import { updateSettings } from '@/store/settingsSlice';
 import { STORAGE_TIMEOUT_MS } from '@/store/sliceStorage';
 import { createTestDependencies } from '@/test/createTestDependencies';
+import { rejectCalls, suspendCalls } from '@/test/faultInjection';
 
 const SETTINGS_KEY = 'persist:settings';
 const ENTITLEMENT_KEY = 'persist:entitlement';
 const STORED_SETTINGS = { reminderDay: 3, appearance: 'dark' };
-const PAID_ENTITLEMENT = {
+const CACHED_ENTITLEMENT = {
 	isPaid: true,
 	plan: 'yearly',
 	expiresAt: '2028-01-08T08:41:00.000Z',
@@ -41,14 +42,6 @@ async function getStateAfterLaunch() {
 	return (await launchStore()).getState();
 }
 
-function rejectCalls(methodName) {
-	return jest.spyOn(storage, methodName).mockRejectedValue(new Error('Injected failure'));
-}
-
-function suspendCalls(methodName) {
-	return jest.spyOn(storage, methodName).mockReturnValue(new Promise(() => {}));
-}
-
 describe('createAppStore with working storage', () => {
 	it('fills absent settings with defaults', async () => {
 		const { settings } = await getStateAfterLaunch();
@@ -69,15 +62,15 @@ describe('createAppStore with working storage', () => {
 	});
 
 	it('persists the entitlement', async () => {
-		await dispatchAndPersist(await launchStore(), cacheEntitlement(PAID_ENTITLEMENT));
+		await dispatchAndPersist(await launchStore(), cacheEntitlement(CACHED_ENTITLEMENT));
 
-		expect((await getStateAfterLaunch()).entitlement).toMatchObject(PAID_ENTITLEMENT);
+		expect((await getStateAfterLaunch()).entitlement).toMatchObject(CACHED_ENTITLEMENT);
 	});
 });
 
 describe.each([
-	['a rejected read', () => rejectCalls('getItem')],
-	['a read that never settles', () => suspendCalls('getItem')],
+	['a rejected read', () => rejectCalls(storage, 'getItem')],
+	['a read that never settles', () => suspendCalls(storage, 'getItem')],
 	['malformed JSON', () => storage.setItem(SETTINGS_KEY, '{"appearance":')],
 	['an empty string', () => storage.setItem(SETTINGS_KEY, '')],
 	['a JSON null', () => storage.setItem(SETTINGS_KEY, 'null')],
@@ -120,15 +113,15 @@ describe('createAppStore with an invalid field', () => {
 	});
 
 	it('discards the whole entitlement', async () => {
-		await storage.setItem(ENTITLEMENT_KEY, JSON.stringify({ ...PAID_ENTITLEMENT, plan: 7 }));
+		await storage.setItem(ENTITLEMENT_KEY, JSON.stringify({ ...CACHED_ENTITLEMENT, plan: 7 }));
 
 		expect((await getStateAfterLaunch()).entitlement.isPaid).toBe(false);
 	});
 });
 
 describe('a change after an unreadable launch', () => {
-	it('joins the stored settings once they are readable', async () => {
-		const getItem = rejectCalls('getItem');
+	it('is merged with the stored settings once they are readable', async () => {
+		const getItem = rejectCalls(storage, 'getItem');
 		const store = await launchStore();
 		getItem.mockRestore();
 
@@ -139,7 +132,7 @@ describe('a change after an unreadable launch', () => {
 	});
 
 	it('leaves the stored settings while reads still reject', async () => {
-		const getItem = rejectCalls('getItem');
+		const getItem = rejectCalls(storage, 'getItem');
 		await dispatchAndPersist(await launchStore(), updateSettings({ reportNotify: false }));
 		getItem.mockRestore();
 
@@ -147,7 +140,7 @@ describe('a change after an unreadable launch', () => {
 	});
 
 	it('is recorded as unsaved while reads still reject', async () => {
-		rejectCalls('getItem');
+		rejectCalls(storage, 'getItem');
 		const store = await launchStore();
 
 		await dispatchAndPersist(store, updateSettings({ reportNotify: false }));
@@ -164,11 +157,11 @@ describe('a change after an unreadable launch', () => {
 	});
 
 	it('replaces the entitlement without reading it', async () => {
-		const getItem = rejectCalls('getItem');
-		await dispatchAndPersist(await launchStore(), cacheEntitlement(PAID_ENTITLEMENT));
+		const getItem = rejectCalls(storage, 'getItem');
+		await dispatchAndPersist(await launchStore(), cacheEntitlement(CACHED_ENTITLEMENT));
 		getItem.mockRestore();
 
-		expect((await getStateAfterLaunch()).entitlement).toMatchObject(PAID_ENTITLEMENT);
+		expect((await getStateAfterLaunch()).entitlement).toMatchObject(CACHED_ENTITLEMENT);
 	});
 });
 
@@ -180,7 +173,7 @@ describe.each([
 
 	beforeEach(async () => {
 		store = await launchStore();
-		const setItem = injectFault('setItem');
+		const setItem = injectFault(storage, 'setItem');
 		await dispatchAndPersist(store, updateSettings({ appearance: 'light' }));
 		setItem.mockRestore();
 	});
@@ -195,7 +188,7 @@ describe.each([
 		expect((await getStateAfterLaunch()).settings.appearance).toBe('light');
 	});
 
-	it('stops being a fault after a successful write', async () => {
+	it('has its fault cleared by a successful write', async () => {
 		await dispatchAndPersist(store, updateSettings({ reminderDay: 1 }));
 
 		expect(selectSettingsFault(store.getState())).toBeNull();

@@ -1,12 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 
 import { listStoredVersions } from '@/dev/replay/listStoredVersions';
-import { createBackupText, createSeededContext } from '@/test/backupHelpers';
+import { createBackupText } from '@/test/backupHelpers';
+import { createSeededContext } from '@/test/createSeededContext';
 import { createTestContext } from '@/test/createTestContext';
 import { dumpTables } from '@/test/dumpTables';
-import { openTab, pressButton } from '@/test/interactions';
+import { rejectCalls } from '@/test/faultInjection';
+import { goBack, openTab, pressButton, pressLink } from '@/test/interactions';
 import { markOnboarded } from '@/test/markOnboarded';
 import { renderApp } from '@/test/renderApp';
+import { chooseBackupFile, confirmDeleteAll, restoreBackupFile } from '@/test/settingsActions';
 
 async function renderSeededApp(url) {
 	const context = await createSeededContext();
@@ -15,20 +18,9 @@ async function renderSeededApp(url) {
 	return context;
 }
 
-async function chooseFile({ files }, text) {
-	files.setPickedFile({ name: 'backup.json', text });
-	await pressButton('Choose a file');
-}
-
-async function confirmRestore() {
-	await pressButton('Restore this backup');
-	await pressButton('Replace and restore');
-}
-
 async function restoreFromWelcome(context, text) {
-	await pressButton(/Restore from a file/);
-	await chooseFile(context, text);
-	await confirmRestore();
+	await pressLink('Restore from a file');
+	await restoreBackupFile(context, text);
 }
 
 describe('backing up', () => {
@@ -59,7 +51,7 @@ describe('backing up', () => {
 
 	it('reports a file that cannot be written', async () => {
 		const { files } = await renderSeededApp('/settings/backup');
-		jest.spyOn(files, 'shareTextFile').mockRejectedValue(new Error('ENOSPC'));
+		rejectCalls(files, 'shareTextFile');
 
 		await pressButton('Save backup file');
 
@@ -81,9 +73,11 @@ describe('restoring', () => {
 	it('gives identical reports after backing up and deleting all data', async () => {
 		const context = await renderSeededApp('/settings');
 		const expectedVersions = await listStoredVersions(context);
-		const text = await createBackupText(context);
-		await pressButton('Delete all data');
-		await pressButton('Delete everything');
+		await pressButton('Back up to a file');
+		await pressButton('Save backup file');
+		const [{ text }] = context.files.getGeneratedFiles();
+		await goBack();
+		await confirmDeleteAll();
 
 		await restoreFromWelcome(context, text);
 
@@ -94,10 +88,9 @@ describe('restoring', () => {
 	it('replaces the Changelog when it starts from Settings', async () => {
 		const context = await renderSeededApp('/');
 		await openTab('Settings');
-		await pressButton(/Restore from a file/);
+		await pressButton('Restore from a file');
 
-		await chooseFile(context, backupText);
-		await confirmRestore();
+		await restoreBackupFile(context, backupText);
 
 		expect(screen.getByText('v20')).toBeOnTheScreen();
 	});
@@ -126,18 +119,25 @@ describe('restoring', () => {
 		expect(await listStoredVersions(context)).toEqual(expectedVersions);
 	});
 
-	it('previews the date and counts', async () => {
-		await chooseFile(await renderSeededApp('/restore'), backupText);
+	it('previews the date of the backup, with its year', async () => {
+		await chooseBackupFile(await renderSeededApp('/restore'), backupText);
 
 		expect(screen.getByText(/Backup from Jan 8, 2027/)).toBeOnTheScreen();
-		expect(screen.getByLabelText('Versions: 20')).toBeOnTheScreen();
+	});
+
+	it('previews the counts', async () => {
+		await chooseBackupFile(await renderSeededApp('/restore'), backupText);
+
+		for (const label of ['Versions: 20', 'Notes: 2', 'Goals: 4', 'Moments: 5']) {
+			expect(screen.getByLabelText(label)).toBeOnTheScreen();
+		}
 	});
 
 	it('changes nothing when the confirmation is cancelled', async () => {
 		const context = await renderSeededApp('/restore');
 		const expectedTables = await dumpTables(context.sqlite);
 
-		await chooseFile(context, backupText);
+		await chooseBackupFile(context, backupText);
 		await pressButton('Restore this backup');
 		await pressButton('Cancel');
 
@@ -145,28 +145,46 @@ describe('restoring', () => {
 	});
 
 	it('names the cause for a truncated file', async () => {
-		await chooseFile(await renderSeededApp('/restore'), backupText.slice(0, 2000));
+		await chooseBackupFile(await renderSeededApp('/restore'), backupText.slice(0, 2000));
 
 		expect(screen.getByText(/cut short or damaged/)).toBeOnTheScreen();
 	});
 
 	it('shows no error when the picker is cancelled', async () => {
-		await renderSeededApp('/restore');
+		const { files } = await renderSeededApp('/restore');
+		const pickFile = jest.spyOn(files, 'pickFile');
 
 		await pressButton('Choose a file');
 
-		expect(screen.queryByText('Nothing was changed')).not.toBeOnTheScreen();
+		expect(pickFile).toHaveBeenCalledTimes(1);
+		expect(screen.queryByText('Nothing was changed')).toBeNull();
 	});
 
-	it('keeps the settings when the database write fails', async () => {
-		const context = await renderSeededApp('/restore');
-		const connection = await context.sqlite.openConnection();
-		await connection.execAsync('PRAGMA query_only = ON');
+	describe('when the database write fails', () => {
+		let context;
+		let expectedTables;
 
-		await chooseFile(context, backupText);
-		await confirmRestore();
+		beforeEach(async () => {
+			context = await renderSeededApp('/restore');
+			expectedTables = await dumpTables(context.sqlite);
+			context.setStorageMode('failing_writes');
+			await restoreBackupFile(context, backupText);
+		});
 
-		expect(screen.getByText(/could not be restored/)).toBeOnTheScreen();
-		expect(String(await context.keyValueStorage.getItem('persist:settings'))).not.toMatch('dark');
+		it('shows an error', () => {
+			expect(screen.getByText(/could not be restored/)).toBeOnTheScreen();
+		});
+
+		it('keeps the database contents', async () => {
+			expect(await dumpTables(context.sqlite)).toEqual(expectedTables);
+		});
+
+		it('keeps the persisted settings', async () => {
+			screen.unmount();
+
+			await renderApp(context, { url: '/settings/appearance' });
+
+			expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
+		});
 	});
 });

@@ -1,54 +1,32 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { seedMoments, seedNotes, seedOpenAnswers, seedHealthData } from '@/dev/scenarios/seedData';
-import { createServiceContext } from '@/services/serviceContext';
+import { seedOpenAnswers } from '@/dev/scenarios/seedData';
 import { createHealthHistory } from '@/test/createHealthHistory';
-import { createTestDependencies } from '@/test/createTestDependencies';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { INJECTED_ERROR, interceptStatements } from '@/test/faultInjection';
 import { pressButton, pressElement } from '@/test/interactions';
-import { markOnboarded } from '@/test/markOnboarded';
 import { flushUpdates, renderApp } from '@/test/renderApp';
+import { listUsualWeeks, USUAL_WEEK } from '@/test/usualWeeks';
 
-const USUAL_WEEK = { steps: 6000, sleep: 420 };
-const CHANGED_WEEK = { steps: 8000, sleep: 340 };
+const CHANGED_WEEK = { ...USUAL_WEEK, steps: 8000, sleep: 340 };
 
-let dependencies;
-let context;
-
-beforeEach(async () => {
-	dependencies = createTestDependencies();
-	context = createServiceContext(dependencies);
-	await markOnboarded(dependencies);
-});
-
-function setHealthHistory(weekCount, latestWeek) {
-	const weeks = [...Array(weekCount - 1).fill(USUAL_WEEK), latestWeek];
-	dependencies.healthSource.setHistory(createHealthHistory(weeks));
+/** `options` are those of `createOnboardedContext`, by default with twelve quiet weeks. */
+async function renderChangelog(options) {
+	const context = await createOnboardedContext({ weeks: listUsualWeeks(12), ...options });
+	await renderApp(context);
+	return context;
 }
 
-function seedVersions(weekCount, latestWeek = USUAL_WEEK) {
-	setHealthHistory(weekCount, latestWeek);
-	return seedHealthData(context, weekCount);
-}
-
-/** Returns a spy on the multi-row queries of the app's connection. Call it before `renderApp`. */
-async function spyOnRowQueries() {
-	const connection = await dependencies.sqlite.openConnection();
-	jest.spyOn(dependencies.sqlite, 'openConnection').mockResolvedValue(connection);
-	return jest.spyOn(connection, 'getAllAsync');
-}
-
-/** Keeps a page pending at its `notes` query until the returned function is called. */
-async function suspendPageQuery(rowQueries) {
-	let resumeQuery;
-	const resumption = new Promise((resolve) => {
-		resumeQuery = resolve;
+/** Renders 14 versions, and then awaits `onPageQuery()` in each further load of a page. */
+async function renderWithPageInterceptor(onPageQuery) {
+	const context = await createOnboardedContext({ weeks: listUsualWeeks(14) });
+	const connection = await context.sqlite.openConnection();
+	jest.spyOn(context.sqlite, 'openConnection').mockResolvedValue(connection);
+	await renderApp(context);
+	// A page reads `notes`, and a sync does not.
+	interceptStatements(connection, async (sql) => {
+		if (sql.includes('FROM notes')) await onPageQuery();
 	});
-	const { getAllAsync } = await context.database.runQueries((connection) => connection);
-	rowQueries.mockImplementation(async (sql, parameters) => {
-		if (sql.includes('FROM notes')) await resumption;
-		return getAllAsync(sql, parameters);
-	});
-	return resumeQuery;
 }
 
 function getRow(versionNumber) {
@@ -67,7 +45,7 @@ async function fireListEvent(eventName) {
 
 describe('Changelog rows', () => {
 	it('explains when the first version appears', async () => {
-		await renderApp(dependencies);
+		await renderChangelog({ weeks: [] });
 
 		expect(
 			screen.getByText('Your first version appears after health data or one check-in.'),
@@ -75,17 +53,16 @@ describe('Changelog rows', () => {
 	});
 
 	it('marks the first version as in progress until its week closes', async () => {
+		const context = await createOnboardedContext();
 		await seedOpenAnswers(context, { work: 4 });
 
-		await renderApp(dependencies);
+		await renderApp(context);
 
 		expect(getRow(1)).toHaveTextContent(/In progress/);
 	});
 
-	it('speaks the version, dates, summary and change counts', async () => {
-		await seedVersions(12, CHANGED_WEEK);
-
-		await renderApp(dependencies);
+	it('has the version, dates, summary and change counts in its accessible name', async () => {
+		await renderChangelog({ weeks: [...listUsualWeeks(11), CHANGED_WEEK] });
 
 		expect(getRow(12)).toHaveAccessibleName(
 			'Version 12, Dec 28 – Jan 3. You walked 2,000 more steps a day on average, and 1 other thing changed. 1 increased. 1 decreased.',
@@ -93,59 +70,45 @@ describe('Changelog rows', () => {
 	});
 
 	it('shows the fixed summary of a quiet week', async () => {
-		await seedVersions(12);
-
-		await renderApp(dependencies);
+		await renderChangelog();
 
 		expect(getRow(12)).toHaveTextContent(/Nothing notable changed this week\./);
 	});
 
 	it('says that a week has no data', async () => {
-		await seedVersions(12, {});
-
-		await renderApp(dependencies);
+		await renderChangelog({ weeks: [...listUsualWeeks(11), {}] });
 
 		expect(getRow(12)).toHaveTextContent(/No data was recorded\./);
 	});
 
 	it('shows a note on its row', async () => {
-		await seedVersions(12);
-		await seedNotes(context, [{ text: 'A week by the sea', weekOffset: -2 }]);
-
-		await renderApp(dependencies);
+		await renderChangelog({ notes: [{ text: 'A week by the sea', weekOffset: -2 }] });
 
 		expect(getRow(11)).toContainElement(screen.getByText('A week by the sea'));
 	});
 
 	it('shows a moment on its row', async () => {
-		await seedVersions(12);
-		await seedMoments(context, [{ title: 'New job', weekOffset: -3, dayIndex: 6 }]);
-
-		await renderApp(dependencies);
+		await renderChangelog({ moments: [{ title: 'New job', weekOffset: -3, dayIndex: 6 }] });
 
 		expect(getRow(10)).toContainElement(screen.getByText('New job'));
 	});
 
 	it('opens the report of a row', async () => {
-		await seedVersions(12);
-		await renderApp(dependencies);
+		await renderChangelog();
 
 		await pressElement(getRow(9));
 
 		expect(screen).toHavePathname('/report/2026-W50');
 	});
 
-	it('shows no words after the dates of a locked row', async () => {
-		await seedVersions(12);
-
-		await renderApp(dependencies);
+	it('shows no text after the dates of a locked row', async () => {
+		await renderChangelog();
 
 		expect(getRow(8)).toHaveTextContent(/^v8Nov 30 – Dec 6\W*$/);
 	});
 
 	it('opens the Paywall from a locked row, with its report as the next route', async () => {
-		await seedVersions(12);
-		await renderApp(dependencies);
+		await renderChangelog();
 
 		await pressElement(getRow(8));
 
@@ -156,8 +119,7 @@ describe('Changelog rows', () => {
 
 describe('Changelog loading', () => {
 	it('loads one page at a time', async () => {
-		await seedVersions(30);
-		await renderApp(dependencies);
+		await renderChangelog({ weeks: listUsualWeeks(30) });
 
 		await fireListEvent('endReached');
 
@@ -165,22 +127,21 @@ describe('Changelog loading', () => {
 	});
 
 	it('loads a page that was requested during a refetch', async () => {
-		await seedVersions(14);
-		const rowQueries = await spyOnRowQueries();
-		await renderApp(dependencies);
-		const resumeQuery = await suspendPageQuery(rowQueries);
+		let resumeQueries;
+		const resumption = new Promise((resolve) => (resumeQueries = resolve));
+		await renderWithPageInterceptor(() => resumption);
 		await fireListEvent('refresh');
 		await fireListEvent('endReached');
+		expect(countLoadedVersions()).toBe(12);
 
-		resumeQuery();
+		resumeQueries();
 		await flushUpdates();
 
 		expect(countLoadedVersions()).toBe(14);
 	});
 
 	it('offers no older versions after the last page', async () => {
-		await seedVersions(14);
-		await renderApp(dependencies);
+		await renderChangelog({ weeks: listUsualWeeks(14) });
 
 		await pressButton('Show older versions');
 
@@ -188,11 +149,10 @@ describe('Changelog loading', () => {
 	});
 
 	it('recovers from a failed first page', async () => {
-		await seedVersions(12);
-		const rowQueries = await spyOnRowQueries();
-		rowQueries.mockRejectedValue(new Error('Disk I/O error'));
-		await renderApp(dependencies);
-		rowQueries.mockRestore();
+		const context = await createOnboardedContext({ weeks: listUsualWeeks(12) });
+		context.setStorageMode('failing');
+		await renderApp(context);
+		context.setStorageMode('working');
 
 		await pressButton('Try again');
 
@@ -200,11 +160,10 @@ describe('Changelog loading', () => {
 	});
 
 	it('recovers from a failed later page', async () => {
-		await seedVersions(14);
-		const rowQueries = await spyOnRowQueries();
-		await renderApp(dependencies);
-		rowQueries.mockRejectedValueOnce(new Error('Disk I/O error'));
+		const context = await renderChangelog({ weeks: listUsualWeeks(14) });
+		context.setStorageMode('failing');
 		await fireListEvent('endReached');
+		context.setStorageMode('working');
 
 		await pressButton(/Older versions did not load/);
 
@@ -213,11 +172,9 @@ describe('Changelog loading', () => {
 });
 
 describe('pull to refresh', () => {
-	beforeEach(() => seedVersions(12));
-
 	it('shows revised health data', async () => {
-		await renderApp(dependencies);
-		setHealthHistory(12, CHANGED_WEEK);
+		const { healthSource } = await renderChangelog();
+		healthSource.setHistory(createHealthHistory([...listUsualWeeks(11), CHANGED_WEEK]));
 
 		await fireListEvent('refresh');
 
@@ -225,18 +182,25 @@ describe('pull to refresh', () => {
 	});
 
 	it('reports a failed health read', async () => {
-		await renderApp(dependencies);
-		dependencies.healthSource.setMode('failing');
+		const { healthSource } = await renderChangelog();
+		healthSource.setMode('failing');
 
 		await fireListEvent('refresh');
 
 		expect(screen.getByText('Health data could not be read')).toBeOnTheScreen();
 	});
 
-	it('keeps the rows under a warning when the database fails', async () => {
-		const rowQueries = await spyOnRowQueries();
-		await renderApp(dependencies);
-		rowQueries.mockRejectedValue(new Error('Disk I/O error'));
+	it('reports a failed sync of the database', async () => {
+		const context = await renderChangelog();
+		context.setStorageMode('failing');
+
+		await fireListEvent('refresh');
+
+		expect(screen.getByText('Your versions could not be refreshed')).toBeOnTheScreen();
+	});
+
+	it('keeps the rows under a warning when their refetch fails', async () => {
+		await renderWithPageInterceptor(() => Promise.reject(INJECTED_ERROR));
 
 		await fireListEvent('refresh');
 

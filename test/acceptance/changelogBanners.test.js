@@ -1,37 +1,32 @@
 import { screen } from 'expo-router/testing-library';
 
-import { setSourceStatus } from '@/db/sourceStatus';
-import { seedHealthData, seedOpenAnswers } from '@/dev/scenarios/seedData';
+import { updateSourceStatus } from '@/db/sourceStatus';
+import { seedOpenAnswers } from '@/dev/scenarios/seedData';
 import { NOT_APPLICABLE } from '@/lib/checkInChoices';
-import { createServiceContext } from '@/services/serviceContext';
-import { createHealthHistory } from '@/test/createHealthHistory';
-import { createTestDependencies } from '@/test/createTestDependencies';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
 import { pressButton } from '@/test/interactions';
-import { markOnboarded } from '@/test/markOnboarded';
 import { renderApp } from '@/test/renderApp';
+import { listUsualWeeks } from '@/test/usualWeeks';
 
-const HISTORY = createHealthHistory(Array(12).fill({ steps: 6000 }));
-
-let dependencies;
-let context;
-
-beforeEach(async () => {
-	dependencies = createTestDependencies({ history: HISTORY });
-	context = createServiceContext(dependencies);
-	await markOnboarded(dependencies);
-});
+const TWELVE_WEEKS = listUsualWeeks(12);
 
 describe('check-in banner', () => {
+	let context;
+
+	beforeEach(async () => {
+		context = await createOnboardedContext();
+	});
+
 	it('counts "Not applicable" as an answer', async () => {
 		await seedOpenAnswers(context, { work: 4, money: NOT_APPLICABLE });
 
-		await renderApp(dependencies);
+		await renderApp(context);
 
 		expect(screen.getByText('2 of 4 answered · closes Sunday')).toBeOnTheScreen();
 	});
 
 	it('opens the check-in', async () => {
-		await renderApp(dependencies);
+		await renderApp(context);
 
 		await pressButton(/^How is this week going\?/);
 
@@ -40,7 +35,7 @@ describe('check-in banner', () => {
 
 	it('offers an edit once every area is answered', async () => {
 		await seedOpenAnswers(context, { work: 4, family: 5, money: 3, learning: 2 });
-		await renderApp(dependencies);
+		await renderApp(context);
 
 		await pressButton(/^Edit this week’s check-in/);
 
@@ -49,9 +44,11 @@ describe('check-in banner', () => {
 });
 
 describe('check-in setup offer', () => {
+	let context;
+
 	beforeEach(async () => {
-		await seedHealthData(context, 12);
-		await renderApp(dependencies);
+		context = await createOnboardedContext({ weeks: TWELVE_WEEKS });
+		await renderApp(context);
 	});
 
 	it('replaces the check-in banner for a user who connected health data', () => {
@@ -69,7 +66,7 @@ describe('check-in setup offer', () => {
 		await pressButton('Not now');
 		screen.unmount();
 
-		await renderApp(dependencies);
+		await renderApp(context);
 
 		expect(screen.queryByText('Add a weekly check-in')).toBeNull();
 		expect(screen.getByText('How is this week going?')).toBeOnTheScreen();
@@ -78,25 +75,26 @@ describe('check-in setup offer', () => {
 
 describe('health banner', () => {
 	it('is absent while the source is connected', async () => {
-		await seedHealthData(context, 12);
+		const context = await createOnboardedContext({ weeks: TWELVE_WEEKS });
 
-		await renderApp(dependencies);
+		await renderApp(context);
 
 		expect(screen.queryByText(/connect health data/i)).toBeNull();
 	});
 
 	it('is absent for a user with check-ins only', async () => {
+		const context = await createOnboardedContext();
 		await seedOpenAnswers(context, { work: 4 });
 
-		await renderApp(dependencies);
+		await renderApp(context);
 
 		expect(screen.queryByText(/connect health data/i)).toBeNull();
 	});
 
 	it('offers to reconnect a lapsed source', async () => {
-		await seedHealthData(context, 12);
-		dependencies.healthSource.setMode('lapsed');
-		await renderApp(dependencies);
+		const context = await createOnboardedContext({ weeks: TWELVE_WEEKS });
+		context.healthSource.setMode('lapsed');
+		await renderApp(context);
 
 		await pressButton(/^Reconnect health data/);
 
@@ -104,10 +102,10 @@ describe('health banner', () => {
 	});
 
 	it('offers to connect when health values are stored but access was never requested', async () => {
-		await seedHealthData(context, 12);
+		const context = await createOnboardedContext({ weeks: TWELVE_WEEKS });
 		const status = { state: 'not_asked', lastSuccessAt: null, lastSuccessWeekId: null };
-		await context.database.runTransaction((connection) => setSourceStatus(connection, status));
-		await renderApp(dependencies);
+		await context.database.runTransaction((connection) => updateSourceStatus(connection, status));
+		await renderApp(context);
 
 		await pressButton(/^Connect health data/);
 

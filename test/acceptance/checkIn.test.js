@@ -1,33 +1,29 @@
 import { parseISO } from 'date-fns/parseISO';
-import { screen, within } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { seedOpenAnswers } from '@/dev/scenarios/seedData';
 import { getCheckIn } from '@/services/checkIn';
 import { advanceTime, enterForeground, enterForegroundAfterDays } from '@/test/appState';
 import { ALL_AREA_CHOICES, getChoice, pressChoices, saveChoices } from '@/test/checkInActions';
-import { createFaultyContext } from '@/test/createFaultyContext';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { createTestContext } from '@/test/createTestContext';
+import { getSection } from '@/test/getSection';
 import { pressButton } from '@/test/interactions';
-import { markOnboarded } from '@/test/markOnboarded';
 import { renderApp } from '@/test/renderApp';
 
 let context;
-
-beforeEach(() => {
-	context = createFaultyContext();
-	jest.spyOn(context.haptics, 'playLightImpact');
-});
 
 async function getStoredChoices() {
 	return (await getCheckIn(context, '2027-W01')).choices;
 }
 
-async function openCheckIn() {
-	await markOnboarded(context);
-	await renderApp(context, { url: '/check-in' });
+function openCheckIn() {
+	return renderApp(context, { url: '/check-in' });
 }
 
-describe('a fresh install with denied health access and four answers', () => {
+describe('acceptance check 2: denied permission', () => {
 	beforeEach(async () => {
+		context = createTestContext();
 		context.healthSource.setMode('denied');
 		await renderApp(context);
 		await pressButton('Connect health data');
@@ -59,18 +55,24 @@ describe('a fresh install with denied health access and four answers', () => {
 			]);
 		});
 
-		it('names the health metrics as missing, without a number', () => {
-			const missingSection = screen.getByTestId('section-Missing');
-
+		it('names the health metrics as missing', () => {
 			for (const label of ['Sleep', 'Steps', 'Workouts', 'Mindfulness']) {
-				expect(within(missingSection).getByText(label)).toBeOnTheScreen();
+				expect(getSection('Missing').getByText(label)).toBeOnTheScreen();
 			}
-			expect(missingSection).not.toHaveTextContent(/\d/);
+		});
+
+		it('shows no number for a metric', () => {
+			expect(screen.getByTestId('section-Missing')).not.toHaveTextContent(/\d/);
+			expect(screen.queryByTestId('section-No notable change')).toBeNull();
 		});
 	});
 });
 
 describe('the check-in sheet', () => {
+	beforeEach(async () => {
+		context = await createOnboardedContext();
+	});
+
 	it('saves partial answers', async () => {
 		await openCheckIn();
 
@@ -93,6 +95,7 @@ describe('the check-in sheet', () => {
 	});
 
 	it('plays a light impact after a save', async () => {
+		jest.spyOn(context.haptics, 'playLightImpact');
 		await openCheckIn();
 
 		await saveChoices(['Work: Good']);
@@ -157,6 +160,7 @@ describe('the check-in sheet', () => {
 
 describe('a failed save', () => {
 	beforeEach(async () => {
+		context = await createOnboardedContext();
 		await openCheckIn();
 		context.setStorageMode('failing_writes');
 		await saveChoices(['Work: Good']);
@@ -191,7 +195,7 @@ describe('a check-in that is open when its week closes', () => {
 	const MONDAY = parseISO('2027-01-11T00:01');
 
 	beforeEach(async () => {
-		context.clock.setNow(parseISO('2027-01-10T23:59'));
+		context = await createOnboardedContext({ now: parseISO('2027-01-10T23:59') });
 		await seedOpenAnswers(context, { work: 4 });
 		await openCheckIn();
 		await pressChoices(['Work: Rough', 'Family: Close']);

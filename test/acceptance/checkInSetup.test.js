@@ -1,21 +1,18 @@
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
-import { loadScenario } from '@/dev/scenarios/scenarios';
-import { createHealthHistory } from '@/test/createHealthHistory';
-import { createTestDependencies } from '@/test/createTestDependencies';
-import { openTab, pressButton, pressElement } from '@/test/interactions';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { createTestContext } from '@/test/createTestContext';
+import { openTab, pressButton, selectOption } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
-
-let dependencies;
-
-beforeEach(() => {
-	dependencies = createTestDependencies({ history: createHealthHistory([{ steps: 6000 }]) });
-});
+import { USUAL_WEEK } from '@/test/usualWeeks';
 
 describe('check-in setup after Skip', () => {
+	let context;
+
 	beforeEach(async () => {
-		await renderApp(dependencies);
+		context = createTestContext();
+		await renderApp(context);
 		await pressButton('Skip');
 	});
 
@@ -26,17 +23,17 @@ describe('check-in setup after Skip', () => {
 	it('asks for notification permission when the reminder is set', async () => {
 		await pressButton('Set reminder');
 
-		expect(await dependencies.notifications.getPermission()).toBe('granted');
+		expect(await context.notifications.getPermission()).toBe('granted');
 	});
 
 	it('asks for no permission without a reminder', async () => {
 		await pressButton('Continue without a reminder');
 
-		expect(await dependencies.notifications.getPermission()).toBe('not_asked');
+		expect(await context.notifications.getPermission()).toBe('not_asked');
 	});
 
 	it('opens the check-in after the permission is denied', async () => {
-		dependencies.notifications.setPermissionAnswer('denied');
+		context.notifications.setPermissionAnswer('denied');
 
 		await pressButton('Set reminder');
 
@@ -53,8 +50,8 @@ describe('check-in setup after Skip', () => {
 	});
 
 	it('stores the chosen day and time', async () => {
-		await pressElement(screen.getByRole('radio', { name: 'Saturday' }));
-		await pressElement(screen.getByRole('radio', { name: /9:00\sAM/ }));
+		await selectOption('Saturday');
+		await selectOption(/9:00\sAM/);
 		await pressButton('Set reminder');
 		await pressButton('Close');
 
@@ -66,8 +63,8 @@ describe('check-in setup after Skip', () => {
 
 describe('check-in setup after onboarding', () => {
 	beforeEach(async () => {
-		await loadScenario('twelve-weeks', dependencies);
-		await renderApp(dependencies, { url: '/check-in-setup' });
+		const context = await createOnboardedContext({ weeks: [USUAL_WEEK] });
+		await renderApp(context, { url: '/check-in-setup' });
 		await pressButton('Set reminder');
 	});
 

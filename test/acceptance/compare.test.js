@@ -1,22 +1,24 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { seedClosedAnswers } from '@/dev/scenarios/seedData';
 import { offsetWeekId } from '@/lib/weeks';
-import { pressButton, pressElement } from '@/test/interactions';
-import { flushUpdates, renderApp } from '@/test/renderApp';
-import { createInstall, getSection, listUsualWeeks, USUAL_WEEK } from '@/test/reportHelpers';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { getSection } from '@/test/getSection';
+import { enterText, pressButton, pressElement, selectOption } from '@/test/interactions';
+import { renderApp } from '@/test/renderApp';
+import { listUsualWeeks, USUAL_WEEK } from '@/test/usualWeeks';
 
 /** Version 1 is 2026-W44, and version 10 is 2026-W53. */
 const TEN_WEEKS = [...listUsualWeeks(8), { steps: 9000, sleep: 330, mindful: 10 }, USUAL_WEEK];
 
 async function renderRoute(url, options) {
-	const { dependencies } = await createInstall({ weeks: TEN_WEEKS, isPaid: true, ...options });
-	await renderApp(dependencies, { url });
+	const context = await createOnboardedContext({ weeks: TEN_WEEKS, plan: 'yearly', ...options });
+	await renderApp(context, { url });
 }
 
 async function selectVersion(fieldLabel, versionNumber) {
 	await pressButton(new RegExp(`^${fieldLabel}: version`));
-	await pressElement(screen.getByRole('radio', { name: new RegExp(`^Version ${versionNumber},`) }));
+	await selectOption(new RegExp(`^Version ${versionNumber},`));
 }
 
 describe('acceptance check 10: compare two versions', () => {
@@ -58,7 +60,7 @@ describe('comparing from a report', () => {
 	});
 
 	it('continues through the Paywall on the free tier', async () => {
-		await renderRoute('/report/2026-W52', { isPaid: false });
+		await renderRoute('/report/2026-W52', { plan: null });
 
 		await pressButton('Compare');
 		await pressButton('Purchase');
@@ -97,14 +99,14 @@ describe('deep links to Compare', () => {
 	});
 
 	it('stays locked on the free tier', async () => {
-		await renderRoute('/compare?from=2026-W52&to=2026-W53', { isPaid: false });
+		await renderRoute('/compare?from=2026-W52&to=2026-W53', { plan: null });
 
 		expect(screen.getByRole('button', { name: 'See plans' })).toBeOnTheScreen();
 		expect(screen.queryByText('Steps')).toBeNull();
 	});
 
 	it('shows the linked versions after a purchase', async () => {
-		await renderRoute('/compare?from=2026-W45&to=2026-W52', { isPaid: false });
+		await renderRoute('/compare?from=2026-W45&to=2026-W52', { plan: null });
 
 		await pressButton('See plans');
 		await pressButton('Purchase');
@@ -123,9 +125,9 @@ describe('deep links to Compare', () => {
 
 describe('version picker with 500 versions', () => {
 	beforeEach(async () => {
-		const { dependencies, context } = await createInstall({ isPaid: true });
+		const context = await createOnboardedContext({ plan: 'yearly' });
 		await seedClosedAnswers(context, 500);
-		await renderApp(dependencies, { url: `/compare?from=${offsetWeekId('2026-W53', -300)}` });
+		await renderApp(context, { url: `/compare?from=${offsetWeekId('2026-W53', -300)}` });
 		await pressButton(/^Compare: version 200/);
 	});
 
@@ -135,8 +137,7 @@ describe('version picker with 500 versions', () => {
 	});
 
 	it('finds a version by its number', async () => {
-		fireEvent.changeText(screen.getByLabelText('Search versions'), 'v7');
-		await flushUpdates();
+		await enterText('Search versions', 'v7');
 
 		await pressElement(screen.getByRole('radio'));
 

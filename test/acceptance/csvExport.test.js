@@ -3,11 +3,9 @@ import Papa from 'papaparse';
 
 import { seedMoments, seedNotes } from '@/dev/scenarios/seedData';
 import { saveCheckIn } from '@/services/checkIn';
-import { connectHealthSource } from '@/services/sync/syncHealthData';
-import { createHealthHistory } from '@/test/createHealthHistory';
-import { createTestContext } from '@/test/createTestContext';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { rejectCalls } from '@/test/faultInjection';
 import { pressButton } from '@/test/interactions';
-import { markOnboarded } from '@/test/markOnboarded';
 import { renderApp } from '@/test/renderApp';
 
 const WEEK = { steps: 6000, sleep: 420, workouts: [30] };
@@ -26,9 +24,7 @@ async function exportLatestClosedRow() {
 }
 
 beforeEach(async () => {
-	context = createTestContext({ history: createHealthHistory(WEEKS) });
-	await connectHealthSource(context);
-	await markOnboarded(context);
+	context = await createOnboardedContext({ weeks: WEEKS });
 });
 
 describe('exporting a spreadsheet', () => {
@@ -66,7 +62,7 @@ describe('exporting a spreadsheet', () => {
 	});
 
 	it.each(['=1+1', '+49 call', '-2 kg', '@home', '=A1\nsecond line'])(
-		'keeps %j from being evaluated',
+		'escapes the formula prefix of %j',
 		async (text) => {
 			await seedNotes(context, [{ text, weekOffset: -1 }]);
 			await seedMoments(context, [{ title: text, weekOffset: -1, dayIndex: 6 }]);
@@ -85,7 +81,7 @@ describe('exporting a spreadsheet', () => {
 	});
 
 	it('reports a file that cannot be written', async () => {
-		jest.spyOn(context.files, 'shareTextFile').mockRejectedValue(new Error('ENOSPC'));
+		rejectCalls(context.files, 'shareTextFile');
 		await renderApp(context, { url: '/settings/export' });
 
 		await pressButton('Save spreadsheet');

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { enterForeground } from '@/test/appState';
-import { createInstall, OFFLINE_MESSAGE } from '@/test/billingHelpers';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
 import { pressButton } from '@/test/interactions';
 import { flushUpdates, renderApp } from '@/test/renderApp';
 
@@ -12,20 +12,20 @@ const LOCKED_TITLE = 'This version is locked';
 // A monthly plan bought at the test time expires after 31 days.
 const DAYS_UNTIL_GRACE_PERIOD_END = 31 + 7;
 
-let dependencies;
+let context;
 
 async function renderEightWeeks({ url, plan } = {}) {
-	dependencies = await createInstall({
+	context = await createOnboardedContext({
 		weeks: [6000, 6000, 9170, 6000, 6000, 6000, 6000, 6000].map((steps) => ({ steps })),
 		notes: [{ text: 'Hiking trip', weekOffset: -6 }],
 		plan,
 	});
-	await renderApp(dependencies, { url });
+	await renderApp(context, { url });
 }
 
-async function advanceOffline(dayCount) {
-	dependencies.network.setOnline(false);
-	dependencies.clock.advanceDays(dayCount);
+async function advanceDaysOffline(dayCount) {
+	context.network.setOnline(false);
+	context.clock.advanceDays(dayCount);
 	await enterForeground();
 }
 
@@ -37,7 +37,7 @@ function listVersion3Content() {
 	];
 }
 
-describe('free history limit (acceptance check 6)', () => {
+describe('acceptance check 6: free history limit', () => {
 	it.each([3, 4])('opens the Paywall from version %d', async (versionNumber) => {
 		await renderEightWeeks();
 
@@ -120,43 +120,54 @@ describe('deep links to unknown ids', () => {
 	});
 });
 
-describe('offline restore (acceptance check 12)', () => {
-	it('shows the error and keeps the cached entitlement', async () => {
+describe('acceptance check 12: offline restore', () => {
+	beforeEach(async () => {
 		await renderEightWeeks({ url: '/settings/subscription', plan: 'yearly' });
-		dependencies.billing.setPlan(null);
-		dependencies.network.setOnline(false);
-
+		// A restore that reached the store would now remove the entitlement.
+		context.billing.setPlan(null);
+		context.network.setOnline(false);
 		await pressButton('Restore purchases');
+	});
 
-		expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+	it('shows the error', () => {
+		expect(screen.getByText("Can't reach the store, try again when online")).toBeOnTheScreen();
+	});
+
+	it('keeps the subscription active', () => {
 		expect(screen.getByText('Your subscription is active.')).toBeOnTheScreen();
+	});
+
+	it('keeps the persisted entitlement', async () => {
+		const storedText = await context.keyValueStorage.getItem('persist:entitlement');
+
+		expect(JSON.parse(storedText)).toMatchObject({ isPaid: true, plan: 'yearly' });
 	});
 });
 
 describe('entitlement cache', () => {
-	it('survives a relaunch while offline', async () => {
+	it('persists across a relaunch while offline', async () => {
 		await renderEightWeeks({ plan: 'monthly' });
 		screen.unmount();
-		dependencies.network.setOnline(false);
+		context.network.setOnline(false);
 
-		await renderApp(dependencies, { url: VERSION_3_PATH });
+		await renderApp(context, { url: VERSION_3_PATH });
 
 		expect(screen.getByText(VERSION_3_SUMMARY)).toBeOnTheScreen();
 	});
 
-	it('holds while the store is unreachable', async () => {
+	it('stays valid while the store is unreachable', async () => {
 		await renderEightWeeks({ url: VERSION_3_PATH, plan: 'monthly' });
-		dependencies.billing.setMode('offline');
+		context.billing.setMode('offline');
 
 		await enterForeground();
 
 		expect(screen.getByText(VERSION_3_SUMMARY)).toBeOnTheScreen();
 	});
 
-	it('holds offline until the end of the grace period', async () => {
+	it('stays valid offline until the end of the grace period', async () => {
 		await renderEightWeeks({ url: VERSION_3_PATH, plan: 'monthly' });
 
-		await advanceOffline(DAYS_UNTIL_GRACE_PERIOD_END);
+		await advanceDaysOffline(DAYS_UNTIL_GRACE_PERIOD_END);
 
 		expect(screen.getByText(VERSION_3_SUMMARY)).toBeOnTheScreen();
 	});
@@ -164,14 +175,14 @@ describe('entitlement cache', () => {
 	it('locks an open report on the first foreground after the grace period', async () => {
 		await renderEightWeeks({ url: VERSION_3_PATH, plan: 'monthly' });
 
-		await advanceOffline(DAYS_UNTIL_GRACE_PERIOD_END + 1);
+		await advanceDaysOffline(DAYS_UNTIL_GRACE_PERIOD_END + 1);
 
 		expect(screen.getByText(LOCKED_TITLE)).toBeOnTheScreen();
 	});
 
 	it('locks an open report as soon as the store reports a downgrade', async () => {
 		await renderEightWeeks({ url: VERSION_3_PATH, plan: 'yearly' });
-		dependencies.billing.setMode('expired');
+		context.billing.setMode('expired');
 
 		await enterForeground();
 
@@ -183,7 +194,7 @@ describe('entitlement cache', () => {
 		await renderEightWeeks({ url: '/settings/subscription' });
 		let resolveRefresh;
 		jest
-			.spyOn(dependencies.billing, 'getEntitlement')
+			.spyOn(context.billing, 'getEntitlement')
 			.mockImplementationOnce(() => new Promise((resolve) => (resolveRefresh = resolve)));
 		await enterForeground();
 		await pressButton('Upgrade to Plus');
@@ -208,7 +219,7 @@ describe('subscription status', () => {
 	it('shows the end of the grace period after an unconfirmed renewal', async () => {
 		await renderEightWeeks({ url: '/settings/subscription', plan: 'monthly' });
 
-		await advanceOffline(DAYS_UNTIL_GRACE_PERIOD_END - 1);
+		await advanceDaysOffline(DAYS_UNTIL_GRACE_PERIOD_END - 1);
 
 		expect(screen.getByText('Feb 15, 2027')).toBeOnTheScreen();
 	});

@@ -1,26 +1,23 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createTestDependencies } from '@/test/createTestDependencies';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { INJECTED_ERROR } from '@/test/faultInjection';
 import { openTab, pressButton } from '@/test/interactions';
-import { markOnboarded } from '@/test/markOnboarded';
 import { renderApp } from '@/test/renderApp';
 
-const RENDER_ERROR = new Error('Injected rendering failure');
-
 function FailingScreen() {
-	throw RENDER_ERROR;
+	throw INJECTED_ERROR;
 }
 
 describe('the root error screen', () => {
-	let dependencies;
+	let context;
 
 	beforeEach(async () => {
 		// React logs each error that a boundary catches.
 		jest.spyOn(console, 'error').mockImplementation(() => {});
-		dependencies = createTestDependencies();
-		jest.spyOn(dependencies.diagnostics, 'reportCrash');
-		await markOnboarded(dependencies);
-		await renderApp(dependencies, { routeOverrides: { '(tabs)/goals': FailingScreen } });
+		context = await createOnboardedContext();
+		jest.spyOn(context.diagnostics, 'reportCrash');
+		await renderApp(context, { routeOverrides: { '(tabs)/goals': FailingScreen } });
 		await openTab('Goals');
 	});
 
@@ -33,7 +30,7 @@ describe('the root error screen', () => {
 	});
 
 	it('reports the error once', () => {
-		expect(dependencies.diagnostics.reportCrash.mock.calls).toEqual([[RENDER_ERROR]]);
+		expect(context.diagnostics.reportCrash.mock.calls).toEqual([[INJECTED_ERROR]]);
 	});
 
 	it('restarts at the Changelog on retry', async () => {

@@ -1,39 +1,35 @@
 import { parseISO } from 'date-fns/parseISO';
-import { screen, within } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { loadScenario } from '@/dev/scenarios/scenarios';
-import { connectHealthSource } from '@/services/sync/syncHealthData';
+import { seedOpenAnswers } from '@/dev/scenarios/seedData';
 import { advanceTime, enterForeground, enterForegroundAfterDays } from '@/test/appState';
 import { ALL_AREA_CHOICES, saveChoices } from '@/test/checkInActions';
-import { createFaultyContext } from '@/test/createFaultyContext';
 import { createHealthHistory } from '@/test/createHealthHistory';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { suspendCalls } from '@/test/faultInjection';
+import { getSection } from '@/test/getSection';
 import { pressButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
+import { listUsualWeeks } from '@/test/usualWeeks';
 
-const STEADY_WEEK = { steps: 6000, sleep: 420, workouts: [45, null, 45] };
+// On Friday of 2027-W01, versions 1 to 4 are closed and the health store has six more weeks.
+const WEEKS = listUsualWeeks(10);
+const LAST_WEEK_ID = '2027-W06';
 const RECONNECT_TITLE = /^Reconnect health data/;
 const MINUTE_MS = 60_000;
 const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
 
 let context;
 
-// On Friday of 2027-W01, versions 1 to 4 are closed and the health store has six weeks to come.
 beforeEach(async () => {
-	const history = createHealthHistory(Array(10).fill(STEADY_WEEK), '2027-W06');
-	context = createFaultyContext({ history });
-	await loadScenario('no-data', context);
-	await connectHealthSource(context);
+	context = await createOnboardedContext({ weeks: WEEKS, lastWeekId: LAST_WEEK_ID });
 });
 
 function listVersionLabels() {
 	return screen.getAllByText(/^v\d+$/).map(({ children }) => children.join(''));
 }
 
-function getSection(label) {
-	return within(screen.getByTestId(`section-${label}`));
-}
-
-describe.each(['lapsed', 'empty'])('a week that closes with the health source %s', (mode) => {
+describe.each(['lapsed', 'empty'])('acceptance check 3: %s source', (mode) => {
 	beforeEach(async () => {
 		await renderApp(context);
 		context.healthSource.setMode(mode);
@@ -51,7 +47,7 @@ describe.each(['lapsed', 'empty'])('a week that closes with the health source %s
 		expect(screen.queryByText(/^(Removed|Decreased)$/)).toBeNull();
 	});
 
-	it('picks up a grant made in the phone’s settings', async () => {
+	it('detects a grant made in the phone’s settings', async () => {
 		context.healthSource.setMode('available');
 
 		await enterForeground();
@@ -62,7 +58,9 @@ describe.each(['lapsed', 'empty'])('a week that closes with the health source %s
 
 describe('connecting', () => {
 	it('renumbers the versions of earlier check-ins and keeps their answers', async () => {
-		await loadScenario('first-check-in', context);
+		context = await createOnboardedContext();
+		context.healthSource.setHistory(createHealthHistory(WEEKS, LAST_WEEK_ID));
+		await seedOpenAnswers(context, { work: 4 });
 		context.clock.advanceDays(3);
 		await renderApp(context, { url: '/permission' });
 
@@ -94,7 +92,7 @@ describe('launch and foreground', () => {
 		expect(listVersionLabels()[0]).toBe('v5');
 	});
 
-	it('leaves no gap after five weeks away', async () => {
+	it('leaves no gap after five weeks in the background', async () => {
 		context.billing.setPlan('yearly');
 		await renderApp(context);
 
@@ -173,8 +171,10 @@ describe('Monday 00:00 with the app open', () => {
 
 describe('a health read that has not finished', () => {
 	beforeEach(async () => {
-		jest.spyOn(context.healthSource, 'readSamples').mockReturnValue(new Promise(() => {}));
+		suspendCalls(context.healthSource, 'readSamples');
 		await renderApp(context);
+		// Dismissing the setup offer reveals the check-in banner.
+		await pressButton('Not now');
 	});
 
 	it('does not delay the stored versions', () => {

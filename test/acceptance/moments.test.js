@@ -1,49 +1,13 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
-import { createFaultyStorage } from '@/dev/environment/faultyStorage';
-import { seedHealthData, seedMoments } from '@/dev/scenarios/seedData';
-import { createServiceContext } from '@/services/serviceContext';
+import { MOMENT_TITLE, renderMoments } from '@/test/acceptance/momentFixtures';
 import { enterForeground } from '@/test/appState';
 import { getCard, swipeCard } from '@/test/cardActions';
-import { createHealthHistory } from '@/test/createHealthHistory';
-import { createTestDependencies } from '@/test/createTestDependencies';
-import { openTab, pressButton, pressElement } from '@/test/interactions';
-import { markOnboarded } from '@/test/markOnboarded';
-import { flushUpdates, renderApp } from '@/test/renderApp';
-
-const TITLE = 'Started a new job';
-// Ten closed weeks; the values change on Monday 2026-11-30, five weeks before the open week.
-const HISTORY = createHealthHistory([
-	...Array(5).fill({ sleep: 430, steps: 6000, workouts: [40, 40, 40, 40], mindful: 10 }),
-	...Array(5).fill({ sleep: 435, steps: 8000, workouts: [40, 40], mindful: 10 }),
-]);
-
-/** With `weekOffset`, the database holds one moment on the Monday of that week. */
-async function renderMoments({ weekOffset, url = '/moments' } = {}) {
-	const dependencies = createTestDependencies({ history: HISTORY });
-	const context = createServiceContext(dependencies);
-	await seedHealthData(context, 12);
-	if (weekOffset !== undefined) {
-		await seedMoments(context, [{ title: TITLE, weekOffset, dayIndex: 0 }]);
-	}
-	await markOnboarded(dependencies);
-	const storage = createFaultyStorage(dependencies);
-	await renderApp({ ...dependencies, sqlite: storage.sqlite }, { url });
-	return { clock: dependencies.clock, storage };
-}
-
-async function enterTitle(title) {
-	fireEvent.changeText(screen.getByLabelText('Title'), title);
-	await flushUpdates();
-}
-
-function selectOption(name) {
-	return pressElement(screen.getByRole('radio', { name }));
-}
+import { enterText, openTab, pressButton, selectOption } from '@/test/interactions';
 
 async function addMomentInDecember(dateLabel) {
 	await pressButton('Add a moment');
-	await enterTitle(TITLE);
+	await enterText('Title', MOMENT_TITLE);
 	await pressButton('Previous month');
 	await selectOption(dateLabel);
 	await pressButton('Save');
@@ -53,12 +17,12 @@ function getFinding(subject) {
 	return within(screen.getByTestId(`moment-finding-${subject}`));
 }
 
-describe('moment detail', () => {
+describe('acceptance check 9: moment comparison', () => {
 	it('lists before and after for each metric of a moment added five weeks ago', async () => {
 		await renderMoments();
 
 		await addMomentInDecember('Dec 4, 2026');
-		await pressButton(TITLE);
+		await pressButton(MOMENT_TITLE);
 
 		for (const [subject, before, after, outcome] of [
 			['sleep_minutes', '7h 10m', '7h 15m', 'No notable change'],
@@ -73,11 +37,13 @@ describe('moment detail', () => {
 			expect(finding.getByText(outcome)).toBeOnTheScreen();
 		}
 	});
+});
 
+describe('moment detail', () => {
 	it('shows "Not enough data" for an unanswered area', async () => {
 		await renderMoments({ weekOffset: -5 });
 
-		await pressButton(TITLE);
+		await pressButton(MOMENT_TITLE);
 
 		expect(getFinding('work').getByText('Not enough data')).toBeOnTheScreen();
 	});
@@ -91,14 +57,14 @@ describe('moment detail', () => {
 	])('shows "%s" at week offset %d', async (text, weekOffset) => {
 		await renderMoments({ weekOffset });
 
-		await pressButton(TITLE);
+		await pressButton(MOMENT_TITLE);
 
 		expect(screen.getByText(text)).toBeOnTheScreen();
 	});
 
 	it('stops waiting when the week of the moment closes', async () => {
 		const { clock } = await renderMoments({ weekOffset: 0 });
-		await pressButton(TITLE);
+		await pressButton(MOMENT_TITLE);
 
 		clock.advanceDays(7);
 		await enterForeground();
@@ -108,7 +74,7 @@ describe('moment detail', () => {
 
 	it('links to the report of its week', async () => {
 		await renderMoments({ weekOffset: -2 });
-		await pressButton(TITLE);
+		await pressButton(MOMENT_TITLE);
 
 		await pressButton('Version 9');
 
@@ -117,7 +83,7 @@ describe('moment detail', () => {
 
 	it('deletes the moment after confirmation', async () => {
 		await renderMoments({ weekOffset: -5 });
-		await pressButton(TITLE);
+		await pressButton(MOMENT_TITLE);
 
 		await pressButton('Delete moment');
 		await pressButton('Delete');
@@ -140,97 +106,27 @@ describe('moment list', () => {
 	it('shows the largest change around a moment', async () => {
 		await renderMoments({ weekOffset: -5 });
 
-		expect(getCard(TITLE).getByLabelText('Workouts decreased, from 4 to 2')).toBeOnTheScreen();
+		expect(
+			getCard(MOMENT_TITLE).getByLabelText('Workouts decreased, from 4 to 2'),
+		).toBeOnTheScreen();
 	});
 
 	it('opens the form from a swipe', async () => {
 		await renderMoments({ weekOffset: -5 });
 
-		await swipeCard(TITLE);
+		await swipeCard(MOMENT_TITLE);
 		await pressButton('Edit');
 
-		expect(screen.getByLabelText('Title')).toHaveDisplayValue(TITLE);
+		expect(screen.getByLabelText('Title')).toHaveDisplayValue(MOMENT_TITLE);
 	});
 
 	it('shows an error, not an empty list, after a failed load', async () => {
-		const { storage } = await renderMoments({ weekOffset: -5, url: '/goals' });
-		storage.setMode('failing');
+		const context = await renderMoments({ weekOffset: -5, url: '/goals' });
+		context.setStorageMode('failing');
 
 		await openTab('Moments');
 
 		expect(screen.getByText('Your moments could not be loaded')).toBeOnTheScreen();
-	});
-});
-
-describe('moment form', () => {
-	it('preselects the date of the injected clock', async () => {
-		const { clock } = await renderMoments();
-		clock.advanceDays(1);
-
-		await pressButton('Add a moment');
-
-		expect(screen.getByRole('radio', { name: 'Today, Jan 9, 2027' })).toBeChecked();
-	});
-
-	it('saves a date of another year', async () => {
-		await renderMoments();
-		await pressButton('Add a moment');
-		await enterTitle(TITLE);
-
-		await pressButton('January 2027, choose a year');
-		await selectOption('2019');
-		await selectOption('Jan 31, 2019');
-		await pressButton('Save');
-
-		expect(getCard(TITLE).getByText('Jan 31, 2019')).toBeOnTheScreen();
-	});
-
-	it.each([
-		['Give this moment a title.', '   '],
-		['Use 60 characters or fewer.', '🎉'.repeat(61)],
-	])('shows the error "%s"', async (message, title) => {
-		await renderMoments({ url: '/moment-form' });
-
-		await enterTitle(title);
-		await pressButton('Save');
-
-		expect(screen.getByText(message)).toBeOnTheScreen();
-	});
-
-	it('updates the detail after an edit', async () => {
-		await renderMoments({ weekOffset: -5 });
-		await pressButton(TITLE);
-		await pressButton('Edit');
-
-		await enterTitle('転職 🎉');
-		await selectOption('Nov 2, 2026');
-		await pressButton('Save');
-
-		expect(screen.getByRole('heading', { name: '転職 🎉' })).toBeOnTheScreen();
-		expect(screen.getByText('Nov 2, 2026 · v2')).toBeOnTheScreen();
-	});
-
-	it('keeps the input after a failed save', async () => {
-		const { storage } = await renderMoments({ weekOffset: -5 });
-		await pressButton(TITLE);
-		await pressButton('Edit');
-		await enterTitle('Changed teams');
-		storage.setMode('failing');
-
-		await pressButton('Save');
-
-		expect(screen.getByText('The moment could not be saved')).toBeOnTheScreen();
-		expect(screen.getByLabelText('Title')).toHaveDisplayValue('Changed teams');
-	});
-
-	it('asks before discarding input', async () => {
-		await renderMoments();
-		await pressButton('Add a moment');
-		await enterTitle(TITLE);
-
-		await pressButton('Close');
-
-		expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 	});
 });
 
@@ -242,12 +138,12 @@ describe('a moment in its version', () => {
 		await addMomentInDecember('Dec 23, 2026');
 		await openTab('Changelog');
 
-		expect(getCard(TITLE).getByText('v9')).toBeOnTheScreen();
+		expect(getCard(MOMENT_TITLE).getByText('v9')).toBeOnTheScreen();
 	});
 
 	it('appears on the report', async () => {
 		await renderMoments({ weekOffset: -2, url: '/report/2026-W52' });
 
-		expect(screen.getByText(TITLE)).toBeOnTheScreen();
+		expect(screen.getByText(MOMENT_TITLE)).toBeOnTheScreen();
 	});
 });

@@ -1,58 +1,53 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
-import { createTestDependencies } from '@/test/createTestDependencies';
-import { markOnboarded } from '@/test/markOnboarded';
-import { flushUpdates, renderApp } from '@/test/renderApp';
-
-async function pressElement(element) {
-	fireEvent.press(element);
-	await flushUpdates();
-}
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { createTestContext } from '@/test/createTestContext';
+import { pressButton, pressElement } from '@/test/interactions';
+import { renderApp } from '@/test/renderApp';
 
 describe('navigation before onboarding', () => {
 	it('starts at Welcome', async () => {
-		await renderApp(createTestDependencies());
+		await renderApp(createTestContext());
 
 		expect(screen).toHavePathname('/welcome');
 	});
 
 	it.each(['/goals', '/report/2026-W53', '/check-in'])('redirects %s to Welcome', async (url) => {
-		await renderApp(createTestDependencies(), { url });
+		await renderApp(createTestContext(), { url });
 
 		expect(screen).toHavePathname('/welcome');
 	});
 
 	it.each(['/privacy', '/terms', '/restore'])('opens %s', async (url) => {
-		await renderApp(createTestDependencies(), { url });
+		await renderApp(createTestContext(), { url });
 
 		expect(screen).toHavePathname(url);
 	});
 
 	it('leads from an unknown URL to Welcome', async () => {
-		await renderApp(createTestDependencies(), { url: '/unknown' });
+		await renderApp(createTestContext(), { url: '/unknown' });
 
-		await pressElement(screen.getByRole('button', { name: 'Get started' }));
+		await pressButton('Get started');
 
 		expect(screen).toHavePathname('/welcome');
 	});
 });
 
 describe('navigation after onboarding', () => {
-	let dependencies;
+	let context;
 
 	beforeEach(async () => {
-		dependencies = createTestDependencies();
-		await markOnboarded(dependencies);
+		context = await createOnboardedContext();
 	});
 
 	it('starts at the Changelog', async () => {
-		await renderApp(dependencies);
+		await renderApp(context);
 
 		expect(screen.getByTestId('tab-Changelog')).toBeSelected();
 	});
 
 	it('redirects Welcome to the Changelog', async () => {
-		await renderApp(dependencies, { url: '/welcome' });
+		await renderApp(context, { url: '/welcome' });
 
 		expect(screen).toHavePathname('/');
 	});
@@ -63,7 +58,7 @@ describe('navigation after onboarding', () => {
 		['Patterns', '/patterns'],
 		['Settings', '/settings'],
 	])('opens the %s tab', async (title, pathname) => {
-		await renderApp(dependencies);
+		await renderApp(context);
 
 		await pressElement(screen.getByTestId(`tab-${title}`));
 
@@ -71,15 +66,15 @@ describe('navigation after onboarding', () => {
 	});
 
 	it('explains an unknown URL', async () => {
-		await renderApp(dependencies, { url: '/unknown' });
+		await renderApp(context, { url: '/unknown' });
 
 		expect(screen.getByText('This page does not exist')).toBeOnTheScreen();
 	});
 
 	it('leads from an unknown URL to the Changelog', async () => {
-		await renderApp(dependencies, { url: '/unknown' });
+		await renderApp(context, { url: '/unknown' });
 
-		await pressElement(screen.getByRole('button', { name: 'Go to Changelog' }));
+		await pressButton('Go to Changelog');
 
 		expect(screen).toHavePathname('/');
 	});

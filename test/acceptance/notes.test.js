@@ -1,28 +1,24 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { listNotes } from '@/db/notes';
-import { seedNotes } from '@/dev/scenarios/seedData';
-import { pressButton } from '@/test/interactions';
-import { flushUpdates, renderApp } from '@/test/renderApp';
-import { createInstall, listUsualWeeks } from '@/test/reportHelpers';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { enterText, pressButton } from '@/test/interactions';
+import { renderApp } from '@/test/renderApp';
+import { listUsualWeeks } from '@/test/usualWeeks';
 
 const ADD_LABEL = 'Add a note to this version';
+const FIELD_LABEL = 'Note for Dec 28 – Jan 3';
 
 async function openNoteSheet(existingText) {
-	const install = await createInstall({ weeks: listUsualWeeks(2) });
-	if (existingText) await seedNotes(install.context, [{ text: existingText, weekOffset: -1 }]);
-	await renderApp(install.dependencies, { url: '/report/2026-W53' });
+	const notes = existingText ? [{ text: existingText, weekOffset: -1 }] : [];
+	const context = await createOnboardedContext({ weeks: listUsualWeeks(2), notes });
+	await renderApp(context, { url: '/report/2026-W53' });
 	await pressButton(existingText ? /Edit note/ : ADD_LABEL);
-	return install;
-}
-
-async function enterText(text) {
-	fireEvent.changeText(screen.getByLabelText('Note for Dec 28 – Jan 3'), text);
-	await flushUpdates();
+	return context;
 }
 
 async function saveText(text) {
-	await enterText(text);
+	await enterText(FIELD_LABEL, text);
 	await pressButton('Save');
 }
 
@@ -50,7 +46,7 @@ describe('note sheet', () => {
 	});
 
 	it('replaces the note with the trimmed text', async () => {
-		const { context } = await openNoteSheet('Had a cold.');
+		const context = await openNoteSheet('Had a cold.');
 
 		await saveText('  Had the flu.\n');
 
@@ -66,7 +62,7 @@ describe('note sheet', () => {
 	});
 
 	it('accepts 500 characters, counting an emoji once', async () => {
-		const { context } = await openNoteSheet();
+		const context = await openNoteSheet();
 
 		await saveText('🙂'.repeat(500));
 
@@ -74,7 +70,7 @@ describe('note sheet', () => {
 	});
 
 	it('rejects 501 characters', async () => {
-		const { context } = await openNoteSheet();
+		const context = await openNoteSheet();
 
 		await saveText('a'.repeat(501));
 
@@ -83,8 +79,8 @@ describe('note sheet', () => {
 	});
 
 	it('keeps the text when the save fails', async () => {
-		const { storage } = await openNoteSheet();
-		storage.setMode('failing');
+		const context = await openNoteSheet();
+		context.setStorageMode('failing');
 
 		await saveText('Had a cold.');
 
@@ -94,7 +90,7 @@ describe('note sheet', () => {
 
 	it('asks before discarding typed text', async () => {
 		await openNoteSheet();
-		await enterText('Had a cold.');
+		await enterText(FIELD_LABEL, 'Had a cold.');
 
 		await pressButton('Close');
 
@@ -104,10 +100,10 @@ describe('note sheet', () => {
 	it.each([
 		['2026-W49', 'This version is locked'],
 		['2020-W01', 'This version does not exist'],
-	])('answers a deep link to %s with %p', async (weekId, expectedTitle) => {
-		const { dependencies } = await createInstall({ weeks: listUsualWeeks(8) });
+	])('opens a deep link to %s with the title %p', async (weekId, expectedTitle) => {
+		const context = await createOnboardedContext({ weeks: listUsualWeeks(8) });
 
-		await renderApp(dependencies, { url: `/note/${weekId}` });
+		await renderApp(context, { url: `/note/${weekId}` });
 
 		expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 	});

@@ -4,19 +4,18 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { enterForeground } from '@/test/appState';
-import { createTestDependencies } from '@/test/createTestDependencies';
-import { pressButton, pressElement } from '@/test/interactions';
-import { markOnboarded } from '@/test/markOnboarded';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { rejectCalls } from '@/test/faultInjection';
+import { pressButton, pressSwitch, selectOption } from '@/test/interactions';
 import { flushUpdates, renderApp } from '@/test/renderApp';
 
 let notifications;
 
 async function openSettings(permission) {
-	const dependencies = createTestDependencies();
-	notifications = dependencies.notifications;
+	const context = await createOnboardedContext();
+	notifications = context.notifications;
 	notifications.setPermission(permission);
-	await markOnboarded(dependencies);
-	await renderApp(dependencies, { url: '/settings' });
+	await renderApp(context, { url: '/settings' });
 }
 
 function listScheduledTimes(target) {
@@ -24,10 +23,6 @@ function listScheduledTimes(target) {
 		.getSchedule()
 		.filter((notification) => notification.target === target)
 		.map(({ timestamp }) => new Date(timestamp));
-}
-
-function pressSwitch(name) {
-	return pressElement(screen.getByRole('switch', { name }));
 }
 
 async function pickTime(time) {
@@ -45,12 +40,13 @@ async function pickTime(time) {
 }
 
 describe('the Monday report switch', () => {
-	it('cancels the report notifications when turned off', async () => {
+	it('cancels only the report notifications when turned off', async () => {
 		await openSettings('granted');
 
 		await pressSwitch('Monday report');
 
 		expect(listScheduledTimes('report')).toEqual([]);
+		expect(listScheduledTimes('check_in')).toHaveLength(12);
 	});
 
 	it('asks for permission when turned on', async () => {
@@ -74,7 +70,7 @@ describe('the permission notice', () => {
 
 	it('reports a request that fails', async () => {
 		await openSettings('not_asked');
-		jest.spyOn(notifications, 'requestPermission').mockRejectedValue(new Error('Injected failure'));
+		rejectCalls(notifications, 'requestPermission');
 
 		await pressButton('Allow notifications');
 
@@ -113,7 +109,7 @@ describe('the reminder sheet', () => {
 	});
 
 	it('moves the reminder to the chosen day', async () => {
-		await pressElement(screen.getByRole('radio', { name: 'Saturday' }));
+		await selectOption('Saturday');
 		await pressButton('Save');
 
 		expect(listScheduledTimes('check_in')[0]).toEqual(parseISO('2027-01-09T18:00'));
@@ -126,15 +122,16 @@ describe('the reminder sheet', () => {
 		expect(listScheduledTimes('check_in')[0]).toEqual(parseISO('2027-01-10T07:45'));
 	});
 
-	it('cancels the reminders when turned off', async () => {
+	it('cancels only the reminders when turned off', async () => {
 		await pressSwitch('Weekly reminder');
 		await pressButton('Save');
 
 		expect(listScheduledTimes('check_in')).toEqual([]);
+		expect(listScheduledTimes('report')).toHaveLength(12);
 	});
 
 	it('keeps the stored reminder after a discard', async () => {
-		await pressElement(screen.getByRole('radio', { name: 'Saturday' }));
+		await selectOption('Saturday');
 		await pressButton('Close');
 		await pressButton('Discard');
 

@@ -1,24 +1,26 @@
-import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
-import { loadScenario } from '@/dev/scenarios/scenarios';
 import { seedOpenAnswers } from '@/dev/scenarios/seedData';
 import { connectHealthSource } from '@/services/sync/syncHealthData';
 import { enterForeground, enterForegroundAfterDays } from '@/test/appState';
 import { createBackupText } from '@/test/backupHelpers';
 import { ALL_AREA_CHOICES, getChoice, pressChoices, saveChoices } from '@/test/checkInActions';
 import { createHealthHistory } from '@/test/createHealthHistory';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
 import { createTestContext } from '@/test/createTestContext';
-import { pressButton } from '@/test/interactions';
+import { suspendCalls, suspendNextCall } from '@/test/faultInjection';
+import { goBack, pressButton } from '@/test/interactions';
 import { flushUpdates, renderApp } from '@/test/renderApp';
+import { confirmDeleteAll, restoreBackupFile } from '@/test/settingsActions';
+import { USUAL_WEEK } from '@/test/usualWeeks';
 
 let context;
 
 beforeEach(async () => {
-	context = createTestContext({ history: createHealthHistory([{ steps: 6000 }]) });
+	context = await createOnboardedContext();
+	context.healthSource.setHistory(createHealthHistory([USUAL_WEEK]));
 	context.notifications.setPermission('granted');
-	await loadScenario('no-data', context);
 });
 
 function listScheduledIds() {
@@ -30,29 +32,16 @@ async function tapNotification(target) {
 	await flushUpdates();
 }
 
-/** Suspends the next call of `dependency[methodName]` until the returned function is called. */
-function suspendNextCall(dependency, methodName) {
-	const originalMethod = dependency[methodName];
-	let resumeCall;
-	const resumption = new Promise((resolve) => (resumeCall = resolve));
-	jest
-		.spyOn(dependency, methodName)
-		.mockImplementationOnce((argument) => resumption.then(() => originalMethod(argument)));
-	return async () => {
-		await act(async () => resumeCall());
-		await flushUpdates();
-	};
-}
-
 describe('the notification schedule', () => {
-	it('holds twelve reminders and twelve reports after launch', async () => {
+	it('contains twelve reminders and twelve reports after launch', async () => {
 		await renderApp(context);
 
 		expect(listScheduledIds()).toHaveLength(24);
 	});
 
 	it('is empty before onboarding', async () => {
-		await loadScenario('fresh-install', context);
+		context = createTestContext();
+		context.notifications.setPermission('granted');
 
 		await renderApp(context);
 
@@ -98,12 +87,9 @@ describe('the notification schedule', () => {
 		await seedOpenAnswers(context, { work: 4 });
 		const settings = { ...context.settings, reminderNotify: false };
 		const text = await createBackupText({ ...context, settings });
-		context.files.setPickedFile({ name: 'backup.json', text });
 		await renderApp(context, { url: '/restore' });
 
-		await pressButton('Choose a file');
-		await pressButton('Restore this backup');
-		await pressButton('Replace and restore');
+		await restoreBackupFile(context, text);
 
 		expect(listScheduledIds()).toEqual(Array(12).fill(expect.stringMatching(/^report-/)));
 	});
@@ -112,33 +98,30 @@ describe('the notification schedule', () => {
 describe('Delete all data', () => {
 	beforeEach(() => renderApp(context, { url: '/settings' }));
 
-	async function deleteAllData() {
-		await pressButton('Delete all data');
-		await pressButton('Delete everything');
-	}
-
 	it('leaves nothing scheduled by an earlier reconciliation', async () => {
 		const resumeReconciliation = suspendNextCall(context.notifications, 'replaceSchedule');
 		await enterForeground();
 
-		await deleteAllData();
-		await resumeReconciliation();
+		await confirmDeleteAll();
+		resumeReconciliation();
+		await flushUpdates();
 
 		expect(listScheduledIds()).toEqual([]);
 	});
 
 	it('leaves nothing scheduled by a foreground during the deletion', async () => {
 		const resumeDeletion = suspendNextCall(context.files, 'deleteGeneratedFiles');
-		await deleteAllData();
+		await confirmDeleteAll();
 
 		await enterForeground();
-		await resumeDeletion();
+		resumeDeletion();
+		await flushUpdates();
 
 		expect(listScheduledIds()).toEqual([]);
 	});
 
 	it('leaves nothing scheduled by a later foreground', async () => {
-		await deleteAllData();
+		await confirmDeleteAll();
 
 		await enterForeground();
 
@@ -146,7 +129,7 @@ describe('Delete all data', () => {
 	});
 
 	it('allows a new schedule after a new setup', async () => {
-		await deleteAllData();
+		await confirmDeleteAll();
 
 		await pressButton('Skip');
 		await pressButton('Set reminder');
@@ -168,7 +151,7 @@ describe('a tap on a notification', () => {
 
 	it('opens the report of a closed week without waiting for a health read', async () => {
 		await connectHealthSource(context);
-		jest.spyOn(context.healthSource, 'readSamples').mockReturnValue(new Promise(() => {}));
+		suspendCalls(context.healthSource, 'readSamples');
 		await renderApp(context);
 
 		await tapNotification('report');
@@ -208,7 +191,7 @@ describe('a tap on a notification', () => {
 		await tapNotification('report');
 
 		// iOS presents the report as a second sheet, which has no back button.
-		await (Platform.OS === 'ios' ? pressButton('Close') : act(async () => router.back()));
+		await (Platform.OS === 'ios' ? pressButton('Close') : goBack());
 
 		expect(getChoice('Work: Good')).toBeChecked();
 	});

@@ -3,8 +3,8 @@ import { Circle, Line, Path } from 'react-native-svg';
 
 import { THEME_COLORS } from '@/constants/theme';
 import { enterForeground } from '@/test/appState';
-import { createInstall } from '@/test/billingHelpers';
-import { pressButton, pressElement } from '@/test/interactions';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { pressButton, selectOption } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 const EXAMPLE_LABEL = /^Example, not your data/;
@@ -19,21 +19,17 @@ function createWeeksWithGap() {
 }
 
 async function renderPatterns(options) {
-	const dependencies = await createInstall({
+	const context = await createOnboardedContext({
 		weeks: createRisingWeeks(30),
 		plan: 'yearly',
 		...options,
 	});
-	await renderApp(dependencies, { url: '/patterns' });
-	return dependencies;
+	await renderApp(context, { url: '/patterns' });
+	return context;
 }
 
-function getCard(subject) {
+function getPatternCard(subject) {
 	return within(screen.getByTestId(`pattern-${subject}`));
-}
-
-function selectRange(name) {
-	return pressElement(screen.getByRole('radio', { name }));
 }
 
 describe('Patterns on the free tier', () => {
@@ -75,9 +71,9 @@ describe('Patterns on the paid tier', () => {
 
 		await renderPatterns({ weeks });
 
-		expect(getCard('steps').getByText('Rising')).toBeOnTheScreen();
-		expect(getCard('workout_minutes').getByText('Falling')).toBeOnTheScreen();
-		expect(getCard('sleep_minutes').getByText('Flat')).toBeOnTheScreen();
+		expect(getPatternCard('steps').getByText('Rising')).toBeOnTheScreen();
+		expect(getPatternCard('workout_minutes').getByText('Falling')).toBeOnTheScreen();
+		expect(getPatternCard('sleep_minutes').getByText('Flat')).toBeOnTheScreen();
 	});
 
 	it.each([
@@ -87,15 +83,15 @@ describe('Patterns on the paid tier', () => {
 	])('fits the range %s', async (rangeLabel, expectedSentence) => {
 		await renderPatterns({ weeks: createRisingWeeks(60) });
 
-		await selectRange(rangeLabel);
+		await selectOption(rangeLabel);
 
 		expect(screen.getByText(expectedSentence)).toBeOnTheScreen();
 	});
 
-	it('charts 520 weeks with a spoken summary', async () => {
+	it('charts 520 weeks with an accessible summary', async () => {
 		await renderPatterns({ weeks: createRisingWeeks(520) });
 
-		await selectRange('All');
+		await selectOption('All');
 
 		expect(screen.getByLabelText(/^Chart of 520 weeks, rising. Lowest 5,000/)).toBeOnTheScreen();
 	});
@@ -103,7 +99,7 @@ describe('Patterns on the paid tier', () => {
 	it('breaks the line at a missing week', async () => {
 		await renderPatterns({ weeks: createWeeksWithGap() });
 
-		const paths = getCard('steps').UNSAFE_getAllByType(Path);
+		const paths = getPatternCard('steps').UNSAFE_getAllByType(Path);
 		const valuePath = paths.find(({ props }) => props.stroke === THEME_COLORS.light.stepsChart);
 		expect(valuePath.props.d.match(/M/g)).toHaveLength(2);
 	});
@@ -117,7 +113,7 @@ describe('Patterns on the paid tier', () => {
 			],
 		});
 
-		expect(getCard('steps').getByLabelText(/Moments: New job\.$/)).toBeOnTheScreen();
+		expect(getPatternCard('steps').getByLabelText(/Moments: New job\.$/)).toBeOnTheScreen();
 	});
 
 	it.each([
@@ -128,19 +124,19 @@ describe('Patterns on the paid tier', () => {
 
 		await renderPatterns({ weeks, moments: [{ title: 'New job', weekOffset, dayIndex: 2 }] });
 
-		const dot = getCard('steps').UNSAFE_getAllByType(Circle)[dotIndex];
-		expect(getCard('steps').UNSAFE_getByType(Line).props.x1).toBeCloseTo(dot.props.cx);
+		const dot = getPatternCard('steps').UNSAFE_getAllByType(Circle)[dotIndex];
+		expect(getPatternCard('steps').UNSAFE_getByType(Line).props.x1).toBeCloseTo(dot.props.cx);
 	});
 
 	it('says how many more weeks a pattern needs', async () => {
 		await renderPatterns({ weeks: createRisingWeeks(11) });
 
-		expect(getCard('steps').getByText('Needs 1 more week of data.')).toBeOnTheScreen();
+		expect(getPatternCard('steps').getByText('Needs 1 more week of data.')).toBeOnTheScreen();
 	});
 
-	it('points to a longer range that has enough weeks', async () => {
+	it('offers a longer range that has enough weeks', async () => {
 		await renderPatterns({ weeks: createWeeksWithGap() });
-		await selectRange('12 weeks');
+		await selectOption('12 weeks');
 
 		await pressButton('Show 26 weeks');
 
@@ -158,7 +154,7 @@ describe('Patterns on the paid tier', () => {
 		const connection = await sqlite.openConnection();
 		await connection.execAsync('DROP TABLE moments');
 
-		await selectRange('All');
+		await selectOption('All');
 
 		expect(screen.getByText('Patterns could not be loaded')).toBeOnTheScreen();
 	});

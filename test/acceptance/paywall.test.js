@@ -1,28 +1,26 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { createInstall, OFFLINE_MESSAGE } from '@/test/billingHelpers';
-import { pressButton, pressElement } from '@/test/interactions';
-import { flushUpdates, renderApp } from '@/test/renderApp';
+import { advanceTimers } from '@/test/appState';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { suspendCalls } from '@/test/faultInjection';
+import { pressButton, pressElement, pressLink, selectOption } from '@/test/interactions';
+import { renderApp } from '@/test/renderApp';
 
 const SLOW_RESPONSE_MS = 4000;
+const OFFLINE_MESSAGE = "Can't reach the store, try again when online";
 const NEXT_PATH = '/report/2026-W48';
 
-let dependencies;
+let context;
 
 async function renderPaywall({
 	query = 'feature=history',
 	weekCount = 8,
 	mode = 'approving',
 } = {}) {
-	dependencies = await createInstall({ weeks: Array(weekCount).fill({ steps: 6000 }) });
-	dependencies.billing.setMode(mode);
-	jest.spyOn(dependencies.billing, 'purchasePlan');
-	await renderApp(dependencies, { url: `/paywall?${query}` });
-}
-
-async function waitForSlowStore() {
-	await act(() => jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS));
-	await flushUpdates();
+	context = await createOnboardedContext({ weeks: Array(weekCount).fill({ steps: 6000 }) });
+	context.billing.setMode(mode);
+	jest.spyOn(context.billing, 'purchasePlan');
+	await renderApp(context, { url: `/paywall?${query}` });
 }
 
 describe('Paywall offer', () => {
@@ -61,7 +59,7 @@ describe('Paywall offer', () => {
 	])('links to %s', async (name, expectedPath) => {
 		await renderPaywall();
 
-		await pressElement(screen.getByRole('link', { name }));
+		await pressLink(name);
 
 		expect(screen).toHavePathname(expectedPath);
 	});
@@ -85,7 +83,7 @@ describe('Paywall offer', () => {
 
 	it('loads prices on a retry', async () => {
 		await renderPaywall({ mode: 'offline' });
-		dependencies.billing.setMode('approving');
+		context.billing.setMode('approving');
 
 		await pressButton('Try again');
 
@@ -96,11 +94,11 @@ describe('Paywall offer', () => {
 describe('Paywall purchase', () => {
 	it('buys the selected plan', async () => {
 		await renderPaywall();
-		await pressElement(screen.getByRole('radio', { name: 'Monthly, $3.99 a month' }));
+		await selectOption('Monthly, $3.99 a month');
 
 		await pressButton('Purchase');
 
-		expect(dependencies.billing.purchasePlan).toHaveBeenCalledWith('monthly');
+		expect(context.billing.purchasePlan).toHaveBeenCalledWith('monthly');
 	});
 
 	it('buys once after a double tap', async () => {
@@ -110,12 +108,12 @@ describe('Paywall purchase', () => {
 		fireEvent.press(purchaseButton);
 		await pressElement(purchaseButton);
 
-		expect(dependencies.billing.purchasePlan).toHaveBeenCalledTimes(1);
+		expect(context.billing.purchasePlan).toHaveBeenCalledTimes(1);
 	});
 
 	it('stays busy when reopened during a purchase', async () => {
 		await renderPaywall();
-		dependencies.billing.purchasePlan.mockReturnValue(new Promise(() => {}));
+		suspendCalls(context.billing, 'purchasePlan');
 		await pressButton('Purchase');
 		await pressButton('Close');
 
@@ -126,13 +124,14 @@ describe('Paywall purchase', () => {
 
 	it('unlocks without navigating when the purchase ends after Close', async () => {
 		await renderPaywall({ query: `next=${NEXT_PATH}` });
-		dependencies.billing.setMode('slow');
+		context.billing.setMode('slow');
 		await pressButton('Purchase');
 		await pressButton('Close');
 
-		await waitForSlowStore();
+		await advanceTimers(SLOW_RESPONSE_MS);
 
 		expect(screen).toHavePathname('/');
+		expect(screen.getByLabelText(/^Version 3,/)).toHaveTextContent(/Nothing notable changed/);
 		expect(screen.queryAllByLabelText(/Locked/).length).toBe(0);
 	});
 
@@ -163,12 +162,12 @@ describe('Paywall purchase', () => {
 
 	it('does not call the store while offline', async () => {
 		await renderPaywall();
-		dependencies.network.setOnline(false);
+		context.network.setOnline(false);
 
 		await pressButton('Purchase');
 
 		expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
-		expect(dependencies.billing.purchasePlan).not.toHaveBeenCalled();
+		expect(context.billing.purchasePlan).not.toHaveBeenCalled();
 	});
 });
 
@@ -181,10 +180,19 @@ describe('Paywall restore', () => {
 		expect(screen.getByText(/No active subscription was found/)).toBeOnTheScreen();
 	});
 
+	it('shows the offline message without a network', async () => {
+		await renderPaywall();
+		context.network.setOnline(false);
+
+		await pressButton('Restore');
+
+		expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+	});
+
 	it('restores a subscription although prices did not load', async () => {
 		await renderPaywall({ mode: 'offline', query: `next=${NEXT_PATH}` });
-		dependencies.billing.setMode('approving');
-		dependencies.billing.setPlan('yearly');
+		context.billing.setMode('approving');
+		context.billing.setPlan('yearly');
 
 		await pressButton('Restore');
 

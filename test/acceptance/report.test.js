@@ -1,10 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
-import { seedMoments, seedOpenAnswers } from '@/dev/scenarios/seedData';
+import { seedOpenAnswers } from '@/dev/scenarios/seedData';
 import { saveCheckIn } from '@/services/checkIn';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { getSection } from '@/test/getSection';
 import { pressButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
-import { createInstall, getSection, listUsualWeeks, USUAL_WEEK } from '@/test/reportHelpers';
+import { listUsualWeeks, USUAL_WEEK } from '@/test/usualWeeks';
 
 const LATEST_URL = '/report/2026-W53';
 const LOCKED_URL = '/report/2026-W49';
@@ -14,21 +16,21 @@ const CHECK_IN_OFFER = /^Finish this week’s check-in/;
 const createStepWeeks = (...stepCounts) => stepCounts.map((steps) => ({ ...USUAL_WEEK, steps }));
 
 async function renderReport(weeks, url = LATEST_URL) {
-	const { dependencies } = await createInstall({ weeks });
-	await renderApp(dependencies, { url });
+	const context = await createOnboardedContext({ weeks });
+	await renderApp(context, { url });
 }
 
 async function renderAnsweredReport(choices) {
-	const { dependencies, context } = await createInstall({ weeks: listUsualWeeks(2) });
+	const context = await createOnboardedContext({ weeks: listUsualWeeks(2) });
 	await saveCheckIn(context, { weekId: '2026-W53', choices });
-	await renderApp(dependencies, { url: LATEST_URL });
+	await renderApp(context, { url: LATEST_URL });
 }
 
 /** Connects during the last of `weeks`, then launches the app after that week has ended. */
 async function closeLastWeek(weeks) {
-	const { dependencies } = await createInstall({ weeks, now: new Date(2027, 0, 1, 12) });
-	dependencies.clock.advanceDays(3);
-	await renderApp(dependencies, { url: LATEST_URL });
+	const context = await createOnboardedContext({ weeks, now: new Date(2027, 0, 1, 12) });
+	context.clock.advanceDays(3);
+	await renderApp(context, { url: LATEST_URL });
 }
 
 describe('acceptance check 4: quiet week', () => {
@@ -106,10 +108,10 @@ describe('report content', () => {
 	});
 
 	it('marks an open first version "In progress"', async () => {
-		const { dependencies, context } = await createInstall();
+		const context = await createOnboardedContext();
 		await seedOpenAnswers(context, { work: 4 });
 
-		await renderApp(dependencies, { url: '/report/2027-W01' });
+		await renderApp(context, { url: '/report/2027-W01' });
 
 		expect(screen.getByText('In progress')).toBeOnTheScreen();
 	});
@@ -122,9 +124,11 @@ describe('report content', () => {
 	});
 
 	it('links to a moment of its week', async () => {
-		const { dependencies, context } = await createInstall({ weeks: listUsualWeeks(2) });
-		await seedMoments(context, [{ title: 'Moved house', weekOffset: -1, dayIndex: 6 }]);
-		await renderApp(dependencies, { url: LATEST_URL });
+		const context = await createOnboardedContext({
+			weeks: listUsualWeeks(2),
+			moments: [{ title: 'Moved house', weekOffset: -1, dayIndex: 6 }],
+		});
+		await renderApp(context, { url: LATEST_URL });
 
 		await pressButton(/Moved house/);
 
@@ -171,19 +175,19 @@ describe('late check-in offer', () => {
 
 describe('report states', () => {
 	it('shows a skeleton while the database is slow', async () => {
-		const { dependencies, storage } = await createInstall({ weeks: [USUAL_WEEK] });
-		storage.setMode('slow');
+		const context = await createOnboardedContext({ weeks: [USUAL_WEEK] });
+		context.setStorageMode('slow');
 
-		await renderApp(dependencies, { url: LATEST_URL });
+		await renderApp(context, { url: LATEST_URL });
 
 		expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 	});
 
 	it('loads on a retry after a failed read', async () => {
-		const { dependencies, storage } = await createInstall({ weeks: [USUAL_WEEK] });
-		storage.setMode('failing');
-		await renderApp(dependencies, { url: LATEST_URL });
-		storage.setMode('working');
+		const context = await createOnboardedContext({ weeks: [USUAL_WEEK] });
+		context.setStorageMode('failing');
+		await renderApp(context, { url: LATEST_URL });
+		context.setStorageMode('working');
 
 		await pressButton('Try again');
 

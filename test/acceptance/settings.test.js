@@ -1,12 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
-import { seedHealthData } from '@/dev/scenarios/seedData';
-import { createServiceContext } from '@/services/serviceContext';
-import { syncHealthData } from '@/services/sync/syncHealthData';
+import { connectHealthSource, syncHealthData } from '@/services/sync/syncHealthData';
 import { createHealthHistory } from '@/test/createHealthHistory';
-import { createTestDependencies } from '@/test/createTestDependencies';
-import { pressButton, pressElement } from '@/test/interactions';
-import { markOnboarded } from '@/test/markOnboarded';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { createTestContext } from '@/test/createTestContext';
+import { pressButton, selectOption } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 jest.mock('expo-constants', () => {
@@ -16,28 +14,21 @@ jest.mock('expo-constants', () => {
 });
 
 /** The last week is the open one, in which today is Friday. Mindfulness has no samples. */
-const HISTORY = createHealthHistory(
-	[
-		{ steps: 6000, sleep: 420, workouts: [null, 30] },
-		{ steps: [6000, 6000, 6000, 6000], sleep: 420 },
-	],
-	'2027-W01',
-);
+const WEEKS = [
+	{ steps: 6000, sleep: 420, workouts: [null, 30] },
+	{ steps: [6000, 6000, 6000, 6000], sleep: 420 },
+];
 const OPEN_HEALTH_SETTINGS_PATTERN = /^Open (the Health app|Health Connect)$/;
 
-let dependencies;
+let context;
 
 beforeEach(async () => {
-	dependencies = createTestDependencies({ history: HISTORY });
-	await markOnboarded(dependencies);
+	context = await createOnboardedContext();
+	context.healthSource.setHistory(createHealthHistory(WEEKS, '2027-W01'));
 });
 
-function connectHealthData() {
-	return seedHealthData(createServiceContext(dependencies), 12);
-}
-
 describe('Settings tab', () => {
-	const renderSettings = () => renderApp(dependencies, { url: '/settings' });
+	const renderSettings = () => renderApp(context, { url: '/settings' });
 
 	it.each([
 		[/^Health data/, '/settings/health'],
@@ -57,7 +48,7 @@ describe('Settings tab', () => {
 	});
 
 	it('shows the health state', async () => {
-		await connectHealthData();
+		await connectHealthSource(context);
 		await renderSettings();
 
 		expect(screen.getByRole('button', { name: /^Health data/ })).toHaveTextContent(/Connected/);
@@ -67,7 +58,7 @@ describe('Settings tab', () => {
 		[null, /Free/],
 		['yearly', /Plus/],
 	])('shows the tier of the plan %s', async (plan, expectedTier) => {
-		dependencies.billing.setPlan(plan);
+		context.billing.setPlan(plan);
 		await renderSettings();
 
 		expect(screen.getByRole('button', { name: /^Subscription/ })).toHaveTextContent(expectedTier);
@@ -81,10 +72,10 @@ describe('Settings tab', () => {
 });
 
 describe('health settings', () => {
-	const renderHealthSettings = () => renderApp(dependencies, { url: '/settings/health' });
+	const renderHealthSettings = () => renderApp(context, { url: '/settings/health' });
 
 	it('shows the time of the last sync', async () => {
-		await connectHealthData();
+		await connectHealthSource(context);
 		await renderHealthSettings();
 
 		expect(screen.getByText(/^Last synced Jan 8, 9:41\sAM$/)).toBeOnTheScreen();
@@ -93,7 +84,7 @@ describe('health settings', () => {
 	it.each(['Sleep, Today', 'Steps, Yesterday', 'Workouts, Dec 29, 2026', 'Mindfulness, None yet'])(
 		'lists the latest data as "%s"',
 		async (label) => {
-			await connectHealthData();
+			await connectHealthSource(context);
 			await renderHealthSettings();
 
 			expect(screen.getByLabelText(label)).toBeOnTheScreen();
@@ -115,17 +106,17 @@ describe('health settings', () => {
 	});
 
 	it('shows the platform steps after a denial', async () => {
-		dependencies.healthSource.setMode('denied');
-		await connectHealthData();
+		context.healthSource.setMode('denied');
+		await connectHealthSource(context);
 		await renderHealthSettings();
 
 		expect(screen.getByRole('button', { name: OPEN_HEALTH_SETTINGS_PATTERN })).toBeOnTheScreen();
 	});
 
 	it('shows a lapsed source as disconnected', async () => {
-		await connectHealthData();
-		dependencies.healthSource.setMode('lapsed');
-		await syncHealthData(createServiceContext(dependencies));
+		await connectHealthSource(context);
+		context.healthSource.setMode('lapsed');
+		await syncHealthData(context);
 		await renderHealthSettings();
 
 		expect(screen.getByRole('heading', { name: 'Disconnected' })).toBeOnTheScreen();
@@ -133,7 +124,7 @@ describe('health settings', () => {
 });
 
 describe('appearance settings', () => {
-	const renderAppearance = () => renderApp(dependencies, { url: '/settings/appearance' });
+	const renderAppearance = () => renderApp(context, { url: '/settings/appearance' });
 
 	it('follows the system by default', async () => {
 		await renderAppearance();
@@ -143,7 +134,7 @@ describe('appearance settings', () => {
 
 	it('keeps the choice after a relaunch', async () => {
 		await renderAppearance();
-		await pressElement(screen.getByRole('radio', { name: 'Dark' }));
+		await selectOption('Dark');
 
 		screen.unmount();
 		await renderAppearance();
@@ -154,7 +145,7 @@ describe('appearance settings', () => {
 
 describe('Privacy', () => {
 	it('opens before onboarding', async () => {
-		await renderApp(createTestDependencies(), { url: '/privacy' });
+		await renderApp(createTestContext(), { url: '/privacy' });
 
 		expect(screen.getByRole('heading', { name: 'What is sent' })).toBeOnTheScreen();
 	});

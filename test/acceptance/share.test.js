@@ -1,33 +1,30 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { PixelRatio } from 'react-native';
 
-import { seedMoments, seedNotes } from '@/dev/scenarios/seedData';
-import { pressButton, pressElement } from '@/test/interactions';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { rejectNextCall } from '@/test/faultInjection';
+import { pressButton, pressCheckbox, selectOption } from '@/test/interactions';
 import { flushUpdates, renderApp } from '@/test/renderApp';
-import { createInstall } from '@/test/reportHelpers';
 
-const USUAL_WEEK = { steps: 6000, sleep: 420, workouts: [30, 30], mindful: [50] };
+const BASELINE_WEEK = { steps: 6000, sleep: 420, workouts: [30, 30], mindful: [50] };
 const CHANGED_WEEK = { steps: 9600, sleep: 336, workouts: [30, 30, 30], mindful: [65] };
 const TEMPLATE_LABELS = ['Dusk', 'Paper', 'Terminal', 'Receipt', 'Poster', 'Story'];
 const FAILURE_MESSAGE = 'The image could not be shared. Try again.';
-const HIDDEN = { includeHiddenElements: true };
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
-async function renderShare({ url = '/share/2026-W53', isPaid, storageMode = 'working' } = {}) {
-	const weeks = [...Array(5).fill(USUAL_WEEK), CHANGED_WEEK];
-	const { dependencies, context, storage } = await createInstall({ weeks, isPaid });
-	await seedNotes(context, [{ text: 'Private note', weekOffset: -1 }]);
-	await seedMoments(context, [{ title: 'Private moment', weekOffset: -1, dayIndex: 0 }]);
-	const captureImage = jest.spyOn(dependencies.viewCapture, 'captureImage');
-	const shareImageFile = jest.spyOn(dependencies.files, 'shareImageFile');
-	storage.setMode(storageMode);
-	await renderApp(dependencies, { url });
-	return { captureImage, shareImageFile, storage };
+async function renderShare({ url = '/share/2026-W53', plan, storageMode = 'working' } = {}) {
+	const context = await createOnboardedContext({
+		weeks: [...Array(5).fill(BASELINE_WEEK), CHANGED_WEEK],
+		notes: [{ text: 'Private note', weekOffset: -1 }],
+		moments: [{ title: 'Private moment', weekOffset: -1, dayIndex: 0 }],
+		plan,
+	});
+	context.setStorageMode(storageMode);
+	await renderApp(context, { url });
+	return context;
 }
 
-const getChip = (name) => screen.getByRole('checkbox', { name });
-const toggleChange = (name) => pressElement(getChip(name));
-const selectTemplate = (name) => pressElement(screen.getByRole('radio', { name }));
-const getCapturedCard = () => screen.getByTestId('share-capture', HIDDEN);
+const getCapturedCard = () => screen.getByTestId('share-capture', INCLUDE_HIDDEN);
 
 describe('the card', () => {
 	it('opens from a report with its summary', async () => {
@@ -47,19 +44,19 @@ describe('the card', () => {
 
 	it('accepts a fourth change only in place of another', async () => {
 		await renderShare();
-		expect(getChip('Sleep')).toBeDisabled();
+		expect(screen.getByRole('checkbox', { name: 'Sleep' })).toBeDisabled();
 
-		await toggleChange('Workouts');
-		await toggleChange('Sleep');
+		await pressCheckbox('Workouts');
+		await pressCheckbox('Sleep');
 
 		expect(getCapturedCard()).toHaveTextContent(/Sleep↓ 20%/);
 	});
 
 	it('counts the changes when all are deselected', async () => {
 		await renderShare();
-		await toggleChange('Steps');
-		await toggleChange('Workouts');
-		await toggleChange('Mindfulness');
+		await pressCheckbox('Steps');
+		await pressCheckbox('Workouts');
+		await pressCheckbox('Mindfulness');
 
 		expect(getCapturedCard()).toHaveTextContent(/4 things changed this week\./);
 	});
@@ -74,19 +71,19 @@ describe('the card', () => {
 
 describe.each(TEMPLATE_LABELS)('the template %s', (label) => {
 	beforeEach(async () => {
-		await renderShare({ isPaid: true });
-		await selectTemplate(label);
+		await renderShare({ plan: 'yearly' });
+		await selectOption(label);
 	});
 
 	it('omits a deselected subject, the note and the moment', async () => {
-		await toggleChange('Steps');
+		await pressCheckbox('Steps');
 
 		expect(getCapturedCard()).toHaveTextContent(/You did 1 more workout.*3 other things changed/);
 		expect(getCapturedCard()).not.toHaveTextContent(/step|private/i);
 	});
 
 	it('ignores the font scale', () => {
-		const texts = within(getCapturedCard()).getAllByText(/./, HIDDEN);
+		const texts = within(getCapturedCard()).getAllByText(/./, INCLUDE_HIDDEN);
 
 		expect(texts.filter(({ props }) => props.allowFontScaling !== false)).toHaveLength(0);
 	});
@@ -97,8 +94,9 @@ describe('sharing', () => {
 		['Dusk', 1350],
 		['Story', 1920],
 	])('captures %s from a view of 1080 × %i device pixels', async (label, height) => {
-		const { captureImage } = await renderShare({ isPaid: true });
-		await selectTemplate(label);
+		const { viewCapture } = await renderShare({ plan: 'yearly' });
+		const captureImage = jest.spyOn(viewCapture, 'captureImage');
+		await selectOption(label);
 		await pressButton('Share image');
 
 		const [viewRef, imageSize] = captureImage.mock.lastCall;
@@ -110,7 +108,8 @@ describe('sharing', () => {
 	});
 
 	it('opens the share sheet once on a double tap', async () => {
-		const { shareImageFile } = await renderShare();
+		const { files } = await renderShare();
+		const shareImageFile = jest.spyOn(files, 'shareImageFile');
 		fireEvent.press(screen.getByRole('button', { name: 'Share image' }));
 		await pressButton('Share image');
 
@@ -120,16 +119,20 @@ describe('sharing', () => {
 	});
 
 	it('shows no message when the share sheet is dismissed', async () => {
-		await renderShare();
+		const { files } = await renderShare();
 		await pressButton('Share image');
 
+		expect(files.getGeneratedFiles()).toHaveLength(1);
 		expect(screen.queryByRole('alert')).toBeNull();
 		expect(screen.getByRole('button', { name: 'Share image' })).toBeEnabled();
 	});
 
-	it.each(['captureImage', 'shareImageFile'])('shows a message when %s rejects', async (name) => {
-		const spies = await renderShare();
-		spies[name].mockRejectedValueOnce(new Error('Injected failure'));
+	it.each([
+		['viewCapture', 'captureImage'],
+		['files', 'shareImageFile'],
+	])('shows a message when %s.%s rejects', async (dependencyName, methodName) => {
+		const context = await renderShare();
+		rejectNextCall(context[dependencyName], methodName);
 		await pressButton('Share image');
 
 		expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
@@ -137,7 +140,8 @@ describe('sharing', () => {
 	});
 
 	it('shows no message when the screen closes during a capture', async () => {
-		const { captureImage } = await renderShare();
+		const { viewCapture } = await renderShare();
+		const captureImage = jest.spyOn(viewCapture, 'captureImage');
 		let rejectCapture;
 		captureImage.mockReturnValueOnce(new Promise((_, reject) => (rejectCapture = reject)));
 		await pressButton('Share image');
@@ -149,8 +153,9 @@ describe('sharing', () => {
 	});
 
 	it('shares a previewed locked template after a purchase', async () => {
-		const { shareImageFile } = await renderShare();
-		await selectTemplate('Poster, locked');
+		const { files } = await renderShare();
+		const shareImageFile = jest.spyOn(files, 'shareImageFile');
+		await selectOption('Poster, locked');
 		expect(screen.getByRole('img', { name: /^Poster card/ })).toBeOnTheScreen();
 
 		await pressButton('Unlock all templates');
@@ -173,8 +178,8 @@ describe('an unavailable version', () => {
 	});
 
 	it('loads on a retry after a failed read', async () => {
-		const { storage } = await renderShare({ storageMode: 'failing' });
-		storage.setMode('working');
+		const context = await renderShare({ storageMode: 'failing' });
+		context.setStorageMode('working');
 		await pressButton('Try again');
 
 		expect(screen.getByRole('heading', { name: 'Share version 6' })).toBeOnTheScreen();

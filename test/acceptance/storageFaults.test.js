@@ -1,32 +1,28 @@
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { createSqlJsSqlite } from '@/dev/sqlJsSqlite';
 import { OPEN_TIMEOUT_MS } from '@/services/openDatabase';
 import { STORAGE_TIMEOUT_MS } from '@/store/sliceStorage';
-import { createSeededContext } from '@/test/backupHelpers';
-import { createTestDependencies } from '@/test/createTestDependencies';
-import { dumpTables } from '@/test/dumpTables';
-import { pressButton, pressElement } from '@/test/interactions';
+import { advanceTimers } from '@/test/appState';
+import { createSeededContext } from '@/test/createSeededContext';
+import { createTestContext } from '@/test/createTestContext';
+import { dumpRows, dumpTables } from '@/test/dumpTables';
+import { INJECTED_ERROR, rejectCalls, rejectNextCall, suspendCalls } from '@/test/faultInjection';
+import { pressButton, selectOption } from '@/test/interactions';
 import { markOnboarded } from '@/test/markOnboarded';
-import { flushUpdates, renderApp } from '@/test/renderApp';
+import { renderApp } from '@/test/renderApp';
+import { confirmDeleteAll } from '@/test/settingsActions';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
-const INJECTED_ERROR = new Error('Injected failure');
-
-let dependencies;
+let context;
 
 beforeEach(async () => {
 	SplashScreen.hide.mockClear();
-	dependencies = await createSeededContext();
-	await markOnboarded(dependencies);
+	context = await createSeededContext();
+	await markOnboarded(context);
 });
-
-async function advanceTime(durationMs) {
-	await act(() => jest.advanceTimersByTimeAsync(durationMs));
-	await flushUpdates();
-}
 
 async function confirmErasure() {
 	await pressButton('Erase and start over');
@@ -36,21 +32,21 @@ async function confirmErasure() {
 describe('a database that fails to open', () => {
 	it('shows the recovery screen for a file that is not a database', async () => {
 		const sqlite = createSqlJsSqlite(new Uint8Array(4096).fill(7));
-		await renderApp({ ...dependencies, sqlite });
+		await renderApp({ ...context, sqlite });
 
 		expect(screen.getByText('Your history could not be opened')).toBeOnTheScreen();
 	});
 
 	it('hides the splash screen', async () => {
-		jest.spyOn(dependencies.sqlite, 'openConnection').mockRejectedValue(INJECTED_ERROR);
-		await renderApp(dependencies);
+		rejectCalls(context.sqlite, 'openConnection');
+		await renderApp(context);
 
 		expect(SplashScreen.hide).toHaveBeenCalled();
 	});
 
 	it('opens the Changelog after a successful retry', async () => {
-		jest.spyOn(dependencies.sqlite, 'openConnection').mockRejectedValueOnce(INJECTED_ERROR);
-		await renderApp(dependencies);
+		rejectNextCall(context.sqlite, 'openConnection');
+		await renderApp(context);
 
 		await pressButton('Try again');
 
@@ -58,8 +54,8 @@ describe('a database that fails to open', () => {
 	});
 
 	it('reports a failed retry', async () => {
-		jest.spyOn(dependencies.sqlite, 'openConnection').mockRejectedValue(INJECTED_ERROR);
-		await renderApp(dependencies);
+		rejectCalls(context.sqlite, 'openConnection');
+		await renderApp(context);
 
 		await pressButton('Try again');
 
@@ -69,16 +65,16 @@ describe('a database that fails to open', () => {
 
 describe('a database that never finishes opening', () => {
 	beforeEach(async () => {
-		jest.spyOn(dependencies.sqlite, 'openConnection').mockReturnValue(new Promise(() => {}));
-		await renderApp(dependencies);
+		suspendCalls(context.sqlite, 'openConnection');
+		await renderApp(context);
 	});
 
-	it('keeps the splash screen up before the timeout', () => {
+	it('keeps the splash screen visible before the timeout', () => {
 		expect(SplashScreen.hide).not.toHaveBeenCalled();
 	});
 
 	it('offers only a retry after the timeout', async () => {
-		await advanceTime(OPEN_TIMEOUT_MS);
+		await advanceTimers(OPEN_TIMEOUT_MS);
 
 		expect(screen.getByRole('button')).toHaveTextContent('Try again');
 	});
@@ -88,10 +84,10 @@ describe('a database from a newer version', () => {
 	let expectedTables;
 
 	beforeEach(async () => {
-		const connection = await dependencies.sqlite.openConnection();
+		const connection = await context.sqlite.openConnection();
 		await connection.execAsync('PRAGMA user_version = 99');
-		expectedTables = await dumpTables(dependencies.sqlite);
-		await renderApp(dependencies);
+		expectedTables = await dumpTables(context.sqlite);
+		await renderApp(context);
 	});
 
 	it('asks for an update', () => {
@@ -102,13 +98,13 @@ describe('a database from a newer version', () => {
 		await pressButton('Erase and start over');
 		await pressButton('Cancel');
 
-		expect(await dumpTables(dependencies.sqlite)).toEqual(expectedTables);
+		expect(await dumpTables(context.sqlite)).toEqual(expectedTables);
 	});
 
 	it('is replaced by an empty one after a confirmed erase', async () => {
 		await confirmErasure();
 
-		expect(Object.values(await dumpTables(dependencies.sqlite)).flat()).toEqual([]);
+		expect(await dumpRows(context.sqlite)).toEqual([]);
 	});
 
 	it('leads to Welcome after a confirmed erase', async () => {
@@ -118,7 +114,7 @@ describe('a database from a newer version', () => {
 	});
 
 	it('reports a failed erase', async () => {
-		jest.spyOn(dependencies.sqlite, 'deleteDatabase').mockRejectedValue(INJECTED_ERROR);
+		rejectCalls(context.sqlite, 'deleteDatabase');
 
 		await confirmErasure();
 
@@ -132,28 +128,28 @@ describe.each([
 	['malformed JSON', async () => '{"isOnboarded":'],
 	['invalid values', async () => '{"appearance":"sepia","isOnboarded":1,"expiresAt":5}'],
 ])('persisted state with %s', (description, getItem) => {
-	async function launchApp(appDependencies, url) {
-		jest.spyOn(appDependencies.keyValueStorage, 'getItem').mockImplementation(getItem);
-		await renderApp(appDependencies, { url });
-		await advanceTime(STORAGE_TIMEOUT_MS);
+	async function launchApp(launchContext, url) {
+		jest.spyOn(launchContext.keyValueStorage, 'getItem').mockImplementation(getItem);
+		await renderApp(launchContext, { url });
+		await advanceTimers(STORAGE_TIMEOUT_MS);
 	}
 
 	it('opens the Changelog for a user with history', async () => {
-		await launchApp(dependencies, '/');
+		await launchApp(context, '/');
 
 		expect(screen.getByTestId('tab-Changelog')).toBeSelected();
 	});
 
 	it('opens Welcome for a user without history', async () => {
-		await launchApp(createTestDependencies(), '/');
+		await launchApp(createTestContext(), '/');
 
 		expect(screen).toHavePathname('/welcome');
 	});
 
 	it('overwrites neither the settings nor the onboarding state', async () => {
-		const setItem = jest.spyOn(dependencies.keyValueStorage, 'setItem');
+		const setItem = jest.spyOn(context.keyValueStorage, 'setItem');
 
-		await launchApp(dependencies, '/');
+		await launchApp(context, '/');
 
 		expect(setItem).not.toHaveBeenCalledWith(
 			expect.stringMatching(/settings|onboarding/),
@@ -162,16 +158,15 @@ describe.each([
 	});
 
 	it('is explained in Settings', async () => {
-		await launchApp(dependencies, '/settings');
+		await launchApp(context, '/settings');
 
 		expect(screen.getByText('Some settings could not be read')).toBeOnTheScreen();
 	});
 
 	it('does not prevent Delete all data', async () => {
-		await launchApp(dependencies, '/settings');
+		await launchApp(context, '/settings');
 
-		await pressButton('Delete all data');
-		await pressButton('Delete everything');
+		await confirmDeleteAll();
 
 		expect(screen).toHavePathname('/welcome');
 	});
@@ -179,10 +174,10 @@ describe.each([
 
 describe('a failed write of the settings', () => {
 	it('shows an error', async () => {
-		await renderApp(dependencies, { url: '/settings/appearance' });
-		jest.spyOn(dependencies.keyValueStorage, 'setItem').mockRejectedValue(INJECTED_ERROR);
+		await renderApp(context, { url: '/settings/appearance' });
+		rejectCalls(context.keyValueStorage, 'setItem');
 
-		await pressElement(screen.getByRole('radio', { name: 'Dark' }));
+		await selectOption('Dark');
 
 		expect(screen.getByRole('alert')).toHaveTextContent('Your settings could not be saved');
 	});

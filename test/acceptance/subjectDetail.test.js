@@ -1,9 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
 import { seedClosedAnswers } from '@/dev/scenarios/seedData';
-import { pressButton, pressElement } from '@/test/interactions';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
+import { pressButton, selectOption } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
-import { createInstall, listUsualWeeks, USUAL_WEEK } from '@/test/reportHelpers';
+import { listUsualWeeks, USUAL_WEEK } from '@/test/usualWeeks';
 
 const ACTIVE_WEEK = {
 	sleep: 420,
@@ -13,8 +14,8 @@ const ACTIVE_WEEK = {
 const WEEKS = [...listUsualWeeks(7), ACTIVE_WEEK];
 
 async function renderRoute(url, weeks = WEEKS) {
-	const { dependencies } = await createInstall({ weeks });
-	await renderApp(dependencies, { url });
+	const context = await createOnboardedContext({ weeks });
+	await renderApp(context, { url });
 }
 
 describe('opening a subject from a report', () => {
@@ -34,7 +35,7 @@ describe('opening a subject from a report', () => {
 		await renderRoute('/report/2026-W53');
 
 		await pressButton(/^Workouts/);
-		await pressElement(screen.getByRole('radio', { name: 'Workout time' }));
+		await selectOption('Workout time');
 
 		expect(screen.getByText('2h 30m in total')).toBeOnTheScreen();
 	});
@@ -61,10 +62,10 @@ describe('detail of a metric', () => {
 
 describe('detail of a missing metric', () => {
 	async function renderAfterLapse(url) {
-		const { dependencies } = await createInstall({ weeks: [USUAL_WEEK, {}, USUAL_WEEK] });
-		dependencies.healthSource.setMode('lapsed');
-		dependencies.clock.advanceDays(7);
-		await renderApp(dependencies, { url });
+		const context = await createOnboardedContext({ weeks: [USUAL_WEEK, {}, USUAL_WEEK] });
+		context.healthSource.setMode('lapsed');
+		context.clock.advanceDays(7);
+		await renderApp(context, { url });
 	}
 
 	it('names a lapsed source', async () => {
@@ -97,10 +98,10 @@ describe('detail of a missing metric', () => {
 
 describe('detail of an area', () => {
 	it('lists the recent answers, newest first', async () => {
-		const { dependencies, context } = await createInstall();
+		const context = await createOnboardedContext();
 		await seedClosedAnswers(context, 3);
 
-		await renderApp(dependencies, { url: '/report/2026-W53/learning' });
+		await renderApp(context, { url: '/report/2026-W53/learning' });
 
 		const labels = screen.getAllByLabelText(/^Version/).map(({ props }) => props['aria-label']);
 		expect(labels).toEqual([

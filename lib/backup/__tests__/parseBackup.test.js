@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { describeBackupError } from '@/lib/backup/backupErrorText';
 import { parseBackup } from '@/lib/backup/parseBackup';
-import { createBackupText, createSeededContext } from '@/test/backupHelpers';
+import { createBackupText } from '@/test/backupHelpers';
+import { createSeededContext } from '@/test/createSeededContext';
 import { TEST_NOW } from '@/test/createTestDependencies';
 
 let backupText;

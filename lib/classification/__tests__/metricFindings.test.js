@@ -1,15 +1,17 @@
 import fc from 'fast-check';
 
 import { classifyWeek } from '@/lib/classification/weekFindings';
-import { createWeeklyHistory, LAST_WEEK_ID } from '@/test/createWeeklyHistory';
+import {
+	createInBedEntry,
+	createPartialEntry,
+	createWeeklyHistory,
+	LAST_WEEK_ID,
+} from '@/test/createWeeklyHistory';
 
 function classifySubject(subject, entries) {
 	const findings = classifyWeek(createWeeklyHistory({ [subject]: entries }), LAST_WEEK_ID);
 	return findings.find((finding) => finding.subject === subject);
 }
-
-const createInBedEntry = (value) => ({ value, sleepBasis: 'in_bed' });
-const createPartialEntry = (value) => ({ value, daysCovered: 5 });
 
 describe('classifyWeek, for a metric', () => {
 	it('has no baseline with two prior values', () => {
@@ -74,7 +76,7 @@ describe('classifyWeek, for a metric', () => {
 		});
 	});
 
-	it('cuts the usual range at 0', () => {
+	it('clamps the usual range at 0', () => {
 		expect(classifySubject('workout_count', [0, 4, 2, 2]).usualRange).toEqual({ min: 0, max: 5 });
 	});
 

@@ -2,13 +2,10 @@ import { createComparison } from '@/lib/comparison/comparison';
 import { createComparisonSections } from '@/lib/comparison/comparisonSections';
 import { formatComparisonSummary } from '@/lib/comparison/comparisonSummary';
 import { findBySubject } from '@/lib/findings/sections';
-import {
-	createInBedEntry,
-	createPartialEntry,
-	createTestComparison,
-} from '@/test/createTestReport';
+import { createTestComparison } from '@/test/createTestReport';
+import { createInBedEntry, createPartialEntry } from '@/test/createWeeklyHistory';
 
-const createSectionsOf = (entries) => createComparisonSections(createTestComparison(entries));
+const createSections = (entries) => createComparisonSections(createTestComparison(entries));
 
 describe('createComparison', () => {
 	it('orders the versions by number', () => {
@@ -53,19 +50,19 @@ describe('formatComparisonSummary', () => {
 
 describe('createComparisonSections', () => {
 	it('shows both values of an unchanged subject', () => {
-		expect(createSectionsOf({ steps: [6000, 6100] }).unchangedRows).toMatchObject([
+		expect(createSections({ steps: [6000, 6100] }).unchangedRows).toMatchObject([
 			{ previousValue: '6,000', value: '6,100' },
 		]);
 	});
 
 	it('names the partly recorded version', () => {
-		const [row] = createSectionsOf({ workout_count: [createPartialEntry(1), 4] }).unchangedRows;
+		const [row] = createSections({ workout_count: [createPartialEntry(1), 4] }).unchangedRows;
 
 		expect(row.remark).toBe('Some days are missing from v2.');
 	});
 
 	it('shows the older value of a missing subject under its own basis', () => {
-		const [row] = createSectionsOf({ sleep_minutes: [createInBedEntry(520), null] }).missingRows;
+		const [row] = createSections({ sleep_minutes: [createInBedEntry(520), null] }).missingRows;
 
 		expect(row).toMatchObject({
 			label: 'Time in bed',

@@ -1,6 +1,7 @@
 import { formatContextLine } from '@/lib/findings/contextLine';
 import { findBySubject } from '@/lib/findings/sections';
-import { createPartialEntry, createTestReport } from '@/test/createTestReport';
+import { createTestReport } from '@/test/createTestReport';
+import { createPartialEntry } from '@/test/createWeeklyHistory';
 
 /** The baseline is 100 minutes. */
 function formatLine(previous, current, precedingKind) {

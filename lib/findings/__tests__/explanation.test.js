@@ -1,6 +1,7 @@
 import { explainFinding } from '@/lib/findings/explanation';
 import { findBySubject } from '@/lib/findings/sections';
-import { createInBedEntry, createPartialEntry, createTestReport } from '@/test/createTestReport';
+import { createTestReport } from '@/test/createTestReport';
+import { createInBedEntry, createPartialEntry } from '@/test/createWeeklyHistory';
 
 const NOISY_WEEK = { dailyValues: [1000, 11000, 1000, 11000, 1000, 11000, 6000] };
 

@@ -1,8 +1,9 @@
 import { createReportSections } from '@/lib/findings/reportSections';
-import { createInBedEntry, createPartialEntry, createTestReport } from '@/test/createTestReport';
+import { createTestReport } from '@/test/createTestReport';
+import { createInBedEntry, createPartialEntry } from '@/test/createWeeklyHistory';
 
-const createSectionsOf = (entries) => createReportSections(createTestReport(entries));
-const listCards = (entries) => createSectionsOf(entries).changeGroups.flatMap(({ cards }) => cards);
+const createSections = (entries) => createReportSections(createTestReport(entries));
+const listCards = (entries) => createSections(entries).changeGroups.flatMap(({ cards }) => cards);
 const listLabels = (entries) => entries.map(({ label }) => label);
 
 describe('createReportSections', () => {
@@ -18,12 +19,12 @@ describe('createReportSections', () => {
 		[{ work: [4] }, 'Good', null, 'Your first answer'],
 		[{ work: [4, 1] }, 'Good to Rough', null, 'Moved three steps down'],
 		[{ learning: [2, 3, 4] }, 'Up two weeks running', null, 'One step each week'],
-	])('heads the card of %j with %p', (entries, value, unit, caption) => {
+	])('gives the card of %j the headline %p', (entries, value, unit, caption) => {
 		expect(listCards(entries)).toMatchObject([{ headline: { value, unit }, caption }]);
 	});
 
 	it('orders the groups by kind', () => {
-		const { changeGroups } = createSectionsOf({ steps: [6000, 3000], work: [1, 5], family: [3] });
+		const { changeGroups } = createSections({ steps: [6000, 3000], work: [1, 5], family: [3] });
 
 		expect(changeGroups.map(({ kind }) => kind)).toEqual(['added', 'increased', 'decreased']);
 	});
@@ -52,7 +53,7 @@ describe('createReportSections', () => {
 	});
 
 	it('joins unchanged workout metrics in one row', () => {
-		const { unchangedRows } = createSectionsOf({
+		const { unchangedRows } = createSections({
 			workout_count: [3, 3],
 			workout_minutes: [120, 125],
 		});
@@ -61,7 +62,7 @@ describe('createReportSections', () => {
 	});
 
 	it('names the in-bed basis', () => {
-		const { unchangedRows } = createSectionsOf({ sleep_minutes: [400, createInBedEntry(520)] });
+		const { unchangedRows } = createSections({ sleep_minutes: [400, createInBedEntry(520)] });
 
 		expect(unchangedRows).toMatchObject([
 			{ label: 'Time in bed', remark: 'The week before measured time asleep instead.' },
@@ -75,7 +76,7 @@ describe('createReportSections', () => {
 	});
 
 	it('lists every subject without a value as missing, except a not applicable one', () => {
-		const { missingRows } = createSectionsOf({
+		const { missingRows } = createSections({
 			steps: [createPartialEntry(6000, 2)],
 			work: [3],
 			family: ['not_applicable'],

@@ -47,7 +47,7 @@ describe('layOutMomentLabels', () => {
 		});
 	});
 
-	it('keeps labels inside the chart and clear of each other', () => {
+	it('keeps labels inside the chart without overlap', () => {
 		assertForAnyMarkers((labels) => {
 			const edges = [
 				0,
@@ -58,7 +58,7 @@ describe('layOutMomentLabels', () => {
 		});
 	});
 
-	it('puts every label above its markers', () => {
+	it('positions every label above its markers', () => {
 		assertForAnyMarkers((labels) => {
 			const uncoveredMarkers = labels.flatMap(({ left, width, markers }) =>
 				markers.filter(({ x }) => x < left || x > left + width),

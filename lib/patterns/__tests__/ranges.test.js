@@ -1,7 +1,7 @@
 import { findSufficientRangeId } from '@/lib/patterns/ranges';
-import { createWeeklyHistory, LAST_WEEK_ID } from '@/test/createWeeklyHistory';
+import { createInBedEntry, createWeeklyHistory, LAST_WEEK_ID } from '@/test/createWeeklyHistory';
 
-function findRangeIdOf(subject, entries) {
+function findRangeId(subject, entries) {
 	return findSufficientRangeId(createWeeklyHistory({ [subject]: entries })[subject], LAST_WEEK_ID);
 }
 
@@ -11,18 +11,18 @@ describe('findSufficientRangeId', () => {
 		['year', 15],
 		['all', 41],
 	])('returns %s for 12 values followed by %d empty weeks', (expectedRangeId, gapLength) => {
-		expect(findRangeIdOf('work', [...Array(12).fill(3), ...Array(gapLength).fill(null)])).toBe(
+		expect(findRangeId('work', [...Array(12).fill(3), ...Array(gapLength).fill(null)])).toBe(
 			expectedRangeId,
 		);
 	});
 
 	it('returns null with 11 values', () => {
-		expect(findRangeIdOf('work', Array(11).fill(3))).toBeNull();
+		expect(findRangeId('work', Array(11).fill(3))).toBeNull();
 	});
 
 	it('does not count sleep of an earlier basis', () => {
-		const inBedWeeks = Array(12).fill({ value: 480, sleepBasis: 'in_bed' });
+		const inBedWeeks = Array(12).fill(createInBedEntry(480));
 
-		expect(findRangeIdOf('sleep_minutes', [...inBedWeeks, 420])).toBeNull();
+		expect(findRangeId('sleep_minutes', [...inBedWeeks, 420])).toBeNull();
 	});
 });

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { rankChanges } from '@/lib/changeItems';
 import { isArea } from '@/lib/history';
 import { createCardChange } from '@/lib/share/cardChange';
-import { createInBedEntry, createPartialEntry, createTestReport } from '@/test/createTestReport';
+import { createTestReport } from '@/test/createTestReport';
+import { createInBedEntry, createPartialEntry } from '@/test/createWeeklyHistory';
 import { entriesArbitrary } from '@/test/historyArbitrary';
 
 function listCardChanges(entriesBySubject) {

@@ -38,7 +38,7 @@ describe('createCardContent', () => {
 		expect(listSubjects(content)).toEqual(['money', 'sleep_minutes']);
 	});
 
-	it('holds three changes when more are selected', () => {
+	it('contains three changes when more are selected', () => {
 		expect(createCardContent(FOUR_CHANGES, SUBJECT_IDS).changes).toHaveLength(3);
 	});
 

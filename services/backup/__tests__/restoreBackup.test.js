@@ -1,8 +1,9 @@
 import { listStoredVersions } from '@/dev/replay/listStoredVersions';
 import { pickBackupFile, restoreBackup } from '@/services/backup/restoreBackup';
 import { connectHealthSource, syncHealthData } from '@/services/sync/syncHealthData';
-import { createBackupText, createSeededContext } from '@/test/backupHelpers';
+import { createBackupText } from '@/test/backupHelpers';
 import { createHealthHistory } from '@/test/createHealthHistory';
+import { createSeededContext } from '@/test/createSeededContext';
 import { createTestContext } from '@/test/createTestContext';
 
 let backupText;

@@ -5,7 +5,7 @@ import { connectHealthSource, syncHealthData } from '@/services/sync/syncHealthD
 import { createHealthHistory } from '@/test/createHealthHistory';
 import { createTestContext } from '@/test/createTestContext';
 
-import { createConnectedContext, listStoredValues, syncAfterWeeks } from './syncHelpers';
+import { createConnectedContext, listStoredValues, syncAfterWeeks } from './syncFixtures';
 
 function createUnconnectedContext(weekCount = 12) {
 	const history = createHealthHistory(Array(weekCount).fill({ steps: 6000, workouts: [30] }));
@@ -65,7 +65,7 @@ describe('connectHealthSource', () => {
 		},
 	);
 
-	it('picks up a type that was granted later', async () => {
+	it('backfills a type that was granted later', async () => {
 		const context = createUnconnectedContext();
 		context.healthSource.setRevokedMetrics(['workout_count', 'workout_minutes']);
 		await connectHealthSource(context);

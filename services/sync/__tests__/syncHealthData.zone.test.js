@@ -2,8 +2,9 @@ import { listStoredVersions } from '@/dev/replay/listStoredVersions';
 import { getHealthSourceStatus } from '@/services/sourceStatus';
 import { cancelSync, syncHealthData } from '@/services/sync/syncHealthData';
 import { createHealthHistory } from '@/test/createHealthHistory';
+import { suspendCalls } from '@/test/faultInjection';
 
-import { createConnectedContext, listStoredValues, syncAfterWeeks } from './syncHelpers';
+import { createConnectedContext, listStoredValues, syncAfterWeeks } from './syncFixtures';
 
 const WEEK = { steps: 6000, workouts: [30] };
 const WEEK_WITHOUT_WORKOUTS = { steps: 6000 };
@@ -93,7 +94,7 @@ describe('syncHealthData', () => {
 	it('fails a read after 15 seconds', async () => {
 		const context = await createConnectedContext([WEEK]);
 		jest.useFakeTimers();
-		jest.spyOn(context.healthSource, 'readSamples').mockReturnValue(new Promise(() => {}));
+		suspendCalls(context.healthSource, 'readSamples');
 		const syncPromise = syncHealthData(context);
 		await jest.advanceTimersByTimeAsync(15_000);
 		expect(await syncPromise).toBe('failed');

@@ -5,7 +5,7 @@ import { connectHealthSource, syncHealthData } from '@/services/sync/syncHealthD
 import { createHealthHistory } from '@/test/createHealthHistory';
 import { createTestContext } from '@/test/createTestContext';
 
-import { createConnectedContext, syncAfterWeeks } from './syncHelpers';
+import { createConnectedContext, syncAfterWeeks } from './syncFixtures';
 
 const RUN_OPTIONS = { numRuns: 30 };
 
