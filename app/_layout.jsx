@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import AppLifecycle from '@/components/AppLifecycle';
 import NotificationScheduler from '@/components/notifications/NotificationScheduler';
+import { HeaderTitle } from '@/components/ui/header-title';
 import { SheetCloseButton } from '@/components/ui/sheet';
 import { ToastHost } from '@/components/ui/toast';
 import { FONT_SIZES } from '@/constants/theme';
@@ -31,12 +32,18 @@ const SHEET_ROUTES = [
 
 // iOS presents a screen opened from a sheet as another sheet, whose header has no back button.
 function getCloseButtonOptions({ navigation, route }) {
+	if (Platform.OS !== 'ios' || SHEET_ROUTES.includes(route.name)) return {};
 	const { routes } = navigation.getState();
 	const routeIndex = routes.findIndex(({ key }) => key === route.key);
 	const isAboveSheet = routes.some(
 		({ name }, index) => index < routeIndex && SHEET_ROUTES.includes(name),
 	);
-	return Platform.OS === 'ios' && isAboveSheet ? { headerLeft: () => <SheetCloseButton /> } : {};
+	return isAboveSheet ? { headerLeft: () => <SheetCloseButton /> } : {};
+}
+
+// On Android, the default centred title has no font scale limit and overlaps the header buttons.
+function renderHeaderTitle({ children }) {
+	return <HeaderTitle numberOfLines={1}>{children}</HeaderTitle>;
 }
 
 export default function RootLayout() {
@@ -47,21 +54,23 @@ export default function RootLayout() {
 	return (
 		<ThemeProvider value={navigationTheme}>
 			<Stack
-				screenOptions={{
+				screenOptions={(screenProps) => ({
 					title: '',
 					headerBackButtonDisplayMode: 'minimal',
 					headerShadowVisible: false,
 					headerTintColor: colors.tint,
+					headerTitle: Platform.select({ android: renderHeaderTitle }),
 					headerTitleAlign: 'center',
 					headerTitleStyle: { color: colors.foreground, fontSize: HEADER_FONT_SIZE },
-				}}
+					...getCloseButtonOptions(screenProps),
+				})}
 			>
 				<Stack.Protected guard={isOnboarded}>
 					<Stack.Screen name="(tabs)" options={HEADERLESS_OPTIONS} />
-					<Stack.Screen name="report/[weekId]/index" options={getCloseButtonOptions} />
-					<Stack.Screen name="report/[weekId]/[subject]" options={getCloseButtonOptions} />
-					<Stack.Screen name="compare" options={getCloseButtonOptions} />
-					<Stack.Screen name="moment/[momentId]" options={getCloseButtonOptions} />
+					<Stack.Screen name="report/[weekId]/index" />
+					<Stack.Screen name="report/[weekId]/[subject]" />
+					<Stack.Screen name="compare" />
+					<Stack.Screen name="moment/[momentId]" />
 					<Stack.Screen name="settings/health" />
 					<Stack.Screen name="settings/appearance" />
 					<Stack.Screen name="settings/subscription" />
@@ -77,8 +86,8 @@ export default function RootLayout() {
 				<Stack.Screen name="permission" />
 				<Stack.Screen name="check-in-setup" />
 				<Stack.Screen name="restore" />
-				<Stack.Screen name="privacy" options={getCloseButtonOptions} />
-				<Stack.Screen name="terms" options={getCloseButtonOptions} />
+				<Stack.Screen name="privacy" />
+				<Stack.Screen name="terms" />
 			</Stack>
 			<PortalHost />
 			<ToastHost />

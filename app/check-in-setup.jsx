@@ -6,6 +6,7 @@ import QuestionList from '@/components/checkIn/QuestionList';
 import PermissionNotice from '@/components/notifications/PermissionNotice';
 import ReminderFields from '@/components/notifications/ReminderFields';
 import { Button } from '@/components/ui/button';
+import { ScreenIntro } from '@/components/ui/screen-intro';
 import { SectionHeading } from '@/components/ui/section';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { Text } from '@/components/ui/text';
@@ -57,12 +58,10 @@ export default function CheckInSetupScreen() {
 
 	return (
 		<StackScreen title="Weekly check-in" footer={footer}>
-			<Text variant="summary" role="heading">
-				Four questions a week.
-			</Text>
-			<Text className="-mt-1 mb-1 text-muted-foreground">
-				One tap each covers what health data cannot. Monday’s report shows what changed.
-			</Text>
+			<ScreenIntro
+				title="Four questions a week."
+				message="One tap each covers what health data cannot. Monday’s report shows what changed."
+			/>
 			<QuestionList />
 			<SectionHeading title="When should Weekdiff remind you?" />
 			<PermissionNotice />

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
+import LockedState from '@/components/billing/LockedState';
 import VersionField from '@/components/compare/VersionField';
 import FindingSections from '@/components/report/FindingSections';
 import ReportSkeleton from '@/components/report/ReportSkeleton';
@@ -11,17 +12,15 @@ import { StackScreen } from '@/components/ui/stack-screen';
 import { Text } from '@/components/ui/text';
 import { createComparisonSections } from '@/lib/comparison/comparisonSections';
 import { formatComparisonSummary } from '@/lib/comparison/comparisonSummary';
-import { getPaywallRoute } from '@/lib/paywallRoute';
 import { formatCount } from '@/lib/textFormats';
 import { useGetComparisonQuery } from '@/store/comparisonApi';
 
 const ERROR_VIEWS = {
 	locked: (
-		<EmptyState
-			icon="lock-closed-outline"
+		<LockedState
+			feature="compare"
 			title="Compare any two versions"
 			message="A subscription lets you set any two weeks side by side, however far apart."
-			action={{ label: 'See plans', onPress: () => router.push(getPaywallRoute('compare')) }}
 		/>
 	),
 	too_few_versions: (
@@ -32,11 +31,7 @@ const ERROR_VIEWS = {
 			action={{ label: 'Go to Changelog', onPress: () => router.dismissTo('/') }}
 		/>
 	),
-	not_found: (
-		<UnknownVersionState
-			action={{ label: 'Compare the latest two', onPress: () => router.replace('/compare') }}
-		/>
-	),
+	not_found: <UnknownVersionState exitLabel="Compare the latest two" exitHref="/compare" />,
 };
 
 function formatInterval({ olderVersion, newerVersion }) {

@@ -1,19 +1,20 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import GoalFormSheet from '@/components/goals/GoalFormSheet';
 import ReadOnlyGoalSheet from '@/components/goals/ReadOnlyGoalSheet';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NotFoundState } from '@/components/ui/not-found-state';
 import { QueryState } from '@/components/ui/query-state';
 import { Sheet } from '@/components/ui/sheet';
 import { useGetGoalDraftQuery } from '@/store/goalsApi';
 
 const ERROR_VIEWS = {
 	not_found: (
-		<EmptyState
+		<NotFoundState
 			icon="compass-outline"
 			title="This goal does not exist"
 			message="It may have been deleted."
-			action={{ label: 'Go to Goals', onPress: () => router.dismissTo('/goals') }}
+			exitLabel="Go to Goals"
+			exitHref="/goals"
 		/>
 	),
 };

@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import FeatureList from '@/components/billing/FeatureList';
 import PaywallHeading from '@/components/billing/PaywallHeading';
 import PaywallTerms from '@/components/billing/PaywallTerms';
 import PlanOptions, { PlanOptionsSkeleton } from '@/components/billing/PlanOptions';
 import StoreNotice from '@/components/billing/StoreNotice';
 import { Button } from '@/components/ui/button';
+import { FeatureList } from '@/components/ui/feature-list';
 import { Sheet } from '@/components/ui/sheet';
 import { PAID_FEATURES } from '@/constants/plans';
 import { usePaywallExit } from '@/hooks/usePaywallExit';
@@ -31,7 +31,7 @@ export default function PaywallScreen() {
 	const visibleNoticeCode = isBusy ? null : (noticeCode ?? productsError?.code);
 	const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
 	const featureList = (
-		<FeatureList features={PAID_FEATURES} textVariant="strong" className="grow" />
+		<FeatureList features={PAID_FEATURES} labelVariant="strong" className="grow" />
 	);
 
 	function reloadProducts() {

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
+import { HEALTH_STORE_NAME } from '@/components/health/healthStoreName';
+import LegalScreen from '@/components/LegalScreen';
 
-import { HEALTH_STORE_NAME } from '@/components/settings/healthStates';
-import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { StackScreen } from '@/components/ui/stack-screen';
-import { Text } from '@/components/ui/text';
+const INTRO = {
+	title: 'Your weeks stay on your phone.',
+	message: 'There is no account and no advertising, and your data is never sold.',
+};
 
 const TOPICS = [
 	{
@@ -46,36 +46,6 @@ const TOPICS = [
 	},
 ];
 
-function TopicCard({ icon, title, paragraphs }) {
-	return (
-		<Card className="gap-2">
-			<View className="flex-row items-center gap-2">
-				<Icon name={icon} color="tint" />
-				<Text variant="strong" role="heading" className="shrink">
-					{title}
-				</Text>
-			</View>
-			{paragraphs.map((paragraph) => (
-				<Text key={paragraph} variant="secondary">
-					{paragraph}
-				</Text>
-			))}
-		</Card>
-	);
-}
-
 export default function PrivacyScreen() {
-	return (
-		<StackScreen title="Privacy">
-			<Text variant="summary" role="heading">
-				Your weeks stay on your phone.
-			</Text>
-			<Text className="mb-1.5 text-muted-foreground">
-				There is no account and no advertising, and your data is never sold.
-			</Text>
-			{TOPICS.map((topic) => (
-				<TopicCard key={topic.title} {...topic} />
-			))}
-		</StackScreen>
-	);
+	return <LegalScreen title="Privacy" intro={INTRO} topics={TOPICS} />;
 }

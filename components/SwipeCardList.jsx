@@ -3,10 +3,9 @@ import { Pressable, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { IconCircle } from '@/components/ui/icon-circle';
 import { Text } from '@/components/ui/text';
 import { MAX_HEADER_FONT_SCALE } from '@/constants/theme';
-import { cn } from '@/lib/classNames';
 
 const ACTION_WIDTH = 72;
 const OPEN_THRESHOLD_PERCENT = 30;
@@ -14,20 +13,15 @@ const OPEN_THRESHOLD_PERCENT = 30;
 const SWIPE_START_DISTANCE = 8;
 
 const ACTIONS = {
-	edit: { label: 'Edit', icon: 'pencil', color: 'tint', className: 'bg-tint-surface' },
-	delete: {
-		label: 'Delete',
-		icon: 'trash',
-		color: 'destructive',
-		className: 'bg-destructive-surface',
-	},
+	edit: { label: 'Edit', icon: 'pencil', variant: 'tinted' },
+	delete: { label: 'Delete', icon: 'trash', variant: 'destructive' },
 };
 
 function SwipeActions({ actionNames, isOpen, onAction }) {
 	return (
 		<View aria-hidden={!isOpen} className="flex-1 flex-row justify-end">
 			{actionNames.map((name) => {
-				const { label, icon, color, className } = ACTIONS[name];
+				const { label, icon, variant } = ACTIONS[name];
 				return (
 					<Pressable
 						key={name}
@@ -36,9 +30,7 @@ function SwipeActions({ actionNames, isOpen, onAction }) {
 						className="items-center justify-center gap-1 active:opacity-60"
 						style={{ width: ACTION_WIDTH }}
 					>
-						<View className={cn('h-12 w-12 items-center justify-center rounded-full', className)}>
-							<Icon name={icon} color={color} />
-						</View>
+						<IconCircle icon={icon} variant={variant} />
 						<Text
 							variant="caption"
 							className="font-semibold"

@@ -1,18 +1,18 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
-import { useCloseSheet } from '@/hooks/useCloseSheet';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 /**
  * Defers the removal of a sheet (close button, swipe down, Android back) until the user confirms,
  * while `hasUnsavedChanges` is true. Pass the result to `Sheet` as `discardGuard`.
  *
- * After a successful save, call `closeWithoutPrompt()`, or `disablePrompt()` before navigating.
+ * After a successful save, call `closeWithoutPrompt()`.
  */
 export function useDiscardGuard(hasUnsavedChanges) {
 	const navigation = useNavigation();
-	const closeSheet = useCloseSheet();
+	const closeScreen = useCloseScreen();
 	const isPromptDisabledRef = useRef(false);
 	const [deferredAction, setDeferredAction] = useState(null);
 
@@ -24,14 +24,10 @@ export function useDiscardGuard(hasUnsavedChanges) {
 		}
 	});
 
-	const disablePrompt = useCallback(() => {
+	function closeWithoutPrompt() {
 		isPromptDisabledRef.current = true;
-	}, []);
-
-	const closeWithoutPrompt = useCallback(() => {
-		disablePrompt();
-		closeSheet();
-	}, [disablePrompt, closeSheet]);
+		closeScreen();
+	}
 
 	function cancelPrompt() {
 		setDeferredAction(null);
@@ -42,11 +38,5 @@ export function useDiscardGuard(hasUnsavedChanges) {
 		navigation.dispatch(deferredAction);
 	}
 
-	return {
-		isPrompting: deferredAction !== null,
-		cancelPrompt,
-		discardChanges,
-		disablePrompt,
-		closeWithoutPrompt,
-	};
+	return { isPrompting: deferredAction !== null, cancelPrompt, discardChanges, closeWithoutPrompt };
 }

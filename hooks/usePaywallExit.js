@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useCloseSheet } from '@/hooks/useCloseSheet';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useIsPaid } from '@/hooks/useIsPaid';
 import { isInAppPath } from '@/lib/inAppPaths';
 
@@ -11,7 +11,7 @@ import { isInAppPath } from '@/lib/inAppPaths';
  */
 export function usePaywallExit(next) {
 	const isPaid = useIsPaid();
-	const closeSheet = useCloseSheet();
+	const closeScreen = useCloseScreen();
 
 	useFocusEffect(
 		useCallback(() => {
@@ -19,8 +19,8 @@ export function usePaywallExit(next) {
 			if (isInAppPath(next)) {
 				router.replace(next);
 			} else {
-				closeSheet();
+				closeScreen();
 			}
-		}, [isPaid, next, closeSheet]),
+		}, [isPaid, next, closeScreen]),
 	);
 }

@@ -33,6 +33,8 @@ export default function TabsLayout() {
 		<Tabs
 			screenOptions={{
 				headerShown: false,
+				// The bar has a fixed height, and five scaled labels do not fit its width.
+				tabBarAllowFontScaling: false,
 				tabBarInactiveTintColor: colors.mutedForeground,
 				tabBarLabelPosition: 'below-icon',
 				tabBarLabelStyle: { fontFamily: FONT_FAMILIES.sans, fontSize: 10.5, lineHeight: 14 },

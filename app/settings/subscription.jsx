@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 
-import FeatureList from '@/components/billing/FeatureList';
 import StoreAccountSection from '@/components/billing/StoreAccountSection';
 import SubscriptionSummary from '@/components/billing/SubscriptionSummary';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { FeatureList } from '@/components/ui/feature-list';
 import { SectionHeading } from '@/components/ui/section';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { PAID_FEATURES } from '@/constants/plans';

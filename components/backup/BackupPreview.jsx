@@ -1,12 +1,19 @@
-import FileScreenIntro from '@/components/backup/FileScreenIntro';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
 import { ListGroup, ListRow } from '@/components/ui/list';
+import { ScreenIntro } from '@/components/ui/screen-intro';
 import { SectionFootnote } from '@/components/ui/section';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { countBackupVersions } from '@/lib/backup/backupCounts';
 import { formatInteger } from '@/lib/textFormats';
+import { getLocalDate } from '@/lib/weeks';
 
 export default function BackupPreview({ fileName, backup }) {
-	const { formatDateTime } = useDateFormats();
+	const { formatDate, formatTime } = useDateFormats();
+	const createdAt = parseISO(backup.createdAt);
+	const dateText = formatDate(getLocalDate(createdAt));
+	const timeText = formatTime(lightFormat(createdAt, 'HH:mm'));
 	const rows = [
 		{ icon: 'layers-outline', label: 'Versions', count: countBackupVersions(backup) },
 		{
@@ -21,10 +28,7 @@ export default function BackupPreview({ fileName, backup }) {
 
 	return (
 		<>
-			<FileScreenIntro
-				title={`Backup from ${formatDateTime(backup.createdAt)}`}
-				message={fileName}
-			/>
+			<ScreenIntro title={`Backup from ${dateText}, ${timeText}`} message={fileName} />
 			<ListGroup>
 				{rows.map(({ icon, label, count }) => (
 					<ListRow

@@ -1,7 +1,7 @@
-import FileScreenIntro from '@/components/backup/FileScreenIntro';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListGroup, ListRow } from '@/components/ui/list';
+import { ScreenIntro } from '@/components/ui/screen-intro';
 import { SectionFootnote, SectionHeading } from '@/components/ui/section';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { showErrorToast } from '@/components/ui/toast';
@@ -22,7 +22,7 @@ export default function FileExportScreen({ title, intro, contents, footnote, act
 	);
 	return (
 		<StackScreen title={title} footer={footer}>
-			<FileScreenIntro {...intro} />
+			<ScreenIntro {...intro} />
 			<Banner
 				icon="heart"
 				title="This file contains health data"

@@ -1,6 +1,6 @@
-import FileScreenIntro from '@/components/backup/FileScreenIntro';
 import { Banner } from '@/components/ui/banner';
 import { ListGroup, ListRow } from '@/components/ui/list';
+import { ScreenIntro } from '@/components/ui/screen-intro';
 import { describeBackupError } from '@/lib/backup/backupErrorText';
 
 const STEPS = [
@@ -24,7 +24,7 @@ const STEPS = [
 export default function RestoreIntro({ error }) {
 	return (
 		<>
-			<FileScreenIntro
+			<ScreenIntro
 				title="Bring your history back."
 				message="Use a file from Settings, Back up to a file."
 			/>

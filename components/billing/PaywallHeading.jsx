@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import TierLabel from '@/components/billing/TierLabel';
+import LogoLabel from '@/components/LogoLabel';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { PAID_FEATURES } from '@/constants/plans';
@@ -24,7 +24,7 @@ export default function PaywallHeading({ featureId }) {
 
 	return (
 		<View className="gap-1.5">
-			<TierLabel label="Weekdiff Plus" />
+			<LogoLabel label="Weekdiff Plus" />
 			<Text variant="display" role="heading" className="max-[359px]:text-summary">
 				{feature.headline}
 			</Text>

@@ -1,26 +1,12 @@
-import { router } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { TextLink } from '@/components/ui/text-link';
 import { PLANS } from '@/constants/plans';
 import { MAX_HEADER_FONT_SCALE } from '@/constants/theme';
 
 // The footer is pinned, so unlimited scaling would leave no room for the plans.
-function FooterText(textProps) {
-	return <Text variant="caption" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} {...textProps} />;
-}
-
-function LegalLink({ label, path }) {
-	return (
-		<Pressable
-			role="link"
-			onPress={() => router.push(path)}
-			className="min-h-11 justify-center px-2 active:opacity-50"
-		>
-			<FooterText className="text-tint">{label}</FooterText>
-		</Pressable>
-	);
-}
+const TEXT_PROPS = { variant: 'caption', maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
 
 export default function PaywallTerms({ product }) {
 	const renewal = product
@@ -29,13 +15,12 @@ export default function PaywallTerms({ product }) {
 
 	return (
 		<View className="-mb-3 items-center pt-2">
-			<FooterText className="max-w-64 text-center">
+			<Text {...TEXT_PROPS} className="max-w-64 text-center">
 				{renewal} until you cancel in your store account.
-			</FooterText>
+			</Text>
 			<View className="-mt-2 flex-row items-center">
-				<LegalLink label="Terms" path="/terms" />
-				<FooterText aria-hidden>·</FooterText>
-				<LegalLink label="Privacy" path="/privacy" />
+				<TextLink {...TEXT_PROPS} label="Terms" href="/terms" />
+				<TextLink {...TEXT_PROPS} label="Privacy" href="/privacy" />
 			</View>
 		</View>
 	);

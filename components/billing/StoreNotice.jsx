@@ -1,6 +1,3 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
 import { Banner } from '@/components/ui/banner';
 
 const NOTICES = {
@@ -31,12 +28,5 @@ const DEFAULT_NOTICE = {
 };
 
 export default function StoreNotice({ code, className }) {
-	const notice = NOTICES[code] ?? DEFAULT_NOTICE;
-
-	// iOS has no live regions, so both platforms use an announcement.
-	useEffect(() => {
-		AccessibilityInfo.announceForAccessibility(notice.message);
-	}, [notice]);
-
-	return <Banner {...notice} aria-live="off" className={className} />;
+	return <Banner {...(NOTICES[code] ?? DEFAULT_NOTICE)} isAnnounced className={className} />;
 }

@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useSelector } from 'react-redux';
 
-import TierLabel from '@/components/billing/TierLabel';
+import LogoLabel from '@/components/LogoLabel';
 import { Card } from '@/components/ui/card';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
@@ -48,7 +48,7 @@ export default function SubscriptionSummary() {
 	return (
 		<>
 			<Card variant="tinted" className="gap-1.5">
-				<TierLabel label={tier} />
+				<LogoLabel label={tier} />
 				<Text variant="headline" role="heading">
 					{headline}
 				</Text>

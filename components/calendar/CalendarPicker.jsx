@@ -21,6 +21,7 @@ const MONDAY = 1;
 
 // The library reads its theme once, so colours come from the card and the day component instead.
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
 
 function MonthHeader({ month, isYearGridOpen, onToggleYearGrid, onChangeMonth }) {
 	const { formatMonthYear } = useDateFormats();
@@ -70,12 +71,11 @@ export default function CalendarPicker({ value, today, onChange }) {
 		onChange(today);
 	}
 
+	// In a narrow window, the negative margin keeps each of the seven columns 44 points wide.
 	return (
-		<Card className="gap-1 px-1 pb-2 pt-1">
+		<Card className="gap-1 px-1 pb-2 pt-1 max-[359px]:-mx-2.5 max-[359px]:px-0">
 			<View className="flex-row items-center justify-between pl-3 pr-0.5">
-				<Text aria-live="polite" className="shrink">
-					{formatDate(value)}
-				</Text>
+				<Text className="shrink">{formatDate(value)}</Text>
 				<HeaderButton label="Today" onPress={selectToday} />
 			</View>
 			<Separator className="mx-3" />
@@ -97,6 +97,7 @@ export default function CalendarPicker({ value, today, onChange }) {
 					firstDay={MONDAY}
 					hideExtraDays
 					theme={CALENDAR_THEME}
+					style={CALENDAR_STYLE}
 					customHeader={WeekdayHeader}
 					dayComponent={CalendarDay}
 					markedDates={{

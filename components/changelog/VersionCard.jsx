@@ -4,9 +4,7 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useDateFormats } from '@/hooks/useDateFormats';
-import { useDependencies } from '@/hooks/useDependencies';
-import { isYearRequired } from '@/lib/changelogRows';
+import { useVersionDates } from '@/hooks/useVersionDates';
 import { cn } from '@/lib/classNames';
 
 /** The frame of a row. A screen reader speaks its version, its dates and `spokenContent`. */
@@ -17,12 +15,8 @@ export default function VersionCard({
 	onPress,
 	children,
 }) {
-	const { weekId, versionNumber, startDate, endDate, status, isLocked } = version;
-	const { clock } = useDependencies();
-	const { formatWeekRange } = useDateFormats();
-
-	const withYear = isYearRequired(weekId, clock.getNow());
-	const dateRange = formatWeekRange(startDate, endDate, { withYear });
+	const { versionNumber, status, isLocked } = version;
+	const dateRange = useVersionDates(version);
 	const isInProgress = status === 'open';
 	const spokenDates = isInProgress ? `${dateRange}, in progress` : dateRange;
 

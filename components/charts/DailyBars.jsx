@@ -1,28 +1,15 @@
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import Bar from '@/components/charts/Bar';
 import { Text } from '@/components/ui/text';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { useTheme } from '@/hooks/useTheme';
 import { formatSubjectValue } from '@/lib/subjectFormats';
 
 const CHART_HEIGHT = 108;
-// A recorded zero stays visible as a line on the axis.
-const MIN_BAR_HEIGHT = 2;
 // Seven labels share one row.
 const MAX_LABEL_FONT_SCALE = 1.15;
-
-function Bar({ height, color }) {
-	if (height === null) {
-		return <View className="h-6 w-7 rounded-md border border-dashed border-muted-foreground" />;
-	}
-	return (
-		<View
-			className="w-7 rounded-md"
-			style={{ height: Math.max(height, MIN_BAR_HEIGHT), backgroundColor: color }}
-		/>
-	);
-}
 
 function BaselineRule({ height }) {
 	const { colors } = useTheme();
@@ -70,11 +57,10 @@ export default function DailyBars({ subject, dailyValues, dailyBaseline }) {
 	const { getSubjectColors } = useTheme();
 	const { formatWeekday } = useDateFormats();
 	const maxValue = Math.max(...[...dailyValues, dailyBaseline].filter((value) => value !== null));
-	const getHeight = (value) => (value === 0 ? 0 : (value / maxValue) * CHART_HEIGHT);
 	const days = dailyValues.map((value, index) => ({
 		name: formatWeekday(index + 1),
 		initial: formatWeekday(index + 1, 'narrow'),
-		height: value === null ? null : getHeight(value),
+		value,
 		valueText: value === null ? null : formatSubjectValue(subject, value),
 	}));
 	const summary = days
@@ -84,12 +70,20 @@ export default function DailyBars({ subject, dailyValues, dailyBaseline }) {
 	return (
 		<View accessible role="img" aria-label={summary} className="gap-1.5">
 			<View className="flex-row items-end" style={{ height: CHART_HEIGHT }}>
-				{days.map(({ name, height }) => (
+				{days.map(({ name, value }) => (
 					<View key={name} className="flex-1 items-center">
-						<Bar height={height} color={getSubjectColors(subject).chart} />
+						<Bar
+							value={value}
+							maxValue={maxValue}
+							maxHeight={CHART_HEIGHT}
+							color={getSubjectColors(subject).chart}
+							className="w-7 rounded-md"
+						/>
 					</View>
 				))}
-				{dailyBaseline !== null && <BaselineRule height={getHeight(dailyBaseline)} />}
+				{dailyBaseline !== null && (
+					<BaselineRule height={(dailyBaseline / maxValue) * CHART_HEIGHT} />
+				)}
 			</View>
 			<View className="flex-row">
 				{days.map((day) => (

@@ -10,7 +10,7 @@ function getMessage(lockedAreaCount) {
 export default function ClosedWeekNotice({ lockedAreaCount }) {
 	return (
 		<Banner
-			aria-live="polite"
+			isAnnounced
 			icon="lock-closed"
 			title="This week has closed"
 			message={getMessage(lockedAreaCount)}

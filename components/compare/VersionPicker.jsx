@@ -1,18 +1,14 @@
 import { monthsInYear } from 'date-fns/constants';
 import { useLocales } from 'expo-localization';
 import { useMemo, useState } from 'react';
-import { Modal, Platform, TextInput, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Modal, TextInput, View } from 'react-native';
 
 import VersionList from '@/components/compare/VersionList';
 import { EmptyState } from '@/components/ui/empty-state';
-import { HeaderButton } from '@/components/ui/header-button';
 import { Icon } from '@/components/ui/icon';
 import { QueryState } from '@/components/ui/query-state';
-import { ScreenBody } from '@/components/ui/screen-body';
+import { Sheet } from '@/components/ui/sheet';
 import { Spinner } from '@/components/ui/spinner';
-import { Text } from '@/components/ui/text';
-import { MAX_HEADER_FONT_SCALE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { filterVersions } from '@/lib/comparison/versionSearch';
 import { useListComparableVersionsQuery } from '@/store/comparisonApi';
@@ -74,29 +70,15 @@ function SearchableVersions({ versions, ...listProps }) {
 
 function PickerContent({ onClose, ...listProps }) {
 	const { variables } = useTheme();
-	const insets = useSafeAreaInsets();
 	const query = useListComparableVersionsQuery();
-	// An iOS page sheet starts below the status bar. An Android modal fills the window.
-	const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
 
 	return (
-		<View className="flex-1 bg-background" style={[variables, { paddingTop }]}>
-			<View className="min-h-14 flex-row items-center px-1.5">
-				<HeaderButton icon="close" label="Close" onPress={onClose} />
-				<Text
-					variant="header"
-					role="heading"
-					maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-					className="mr-11 flex-1 text-center"
-				>
-					Choose a version
-				</Text>
-			</View>
-			<ScreenBody isScrollable={false}>
+		<View className="flex-1" style={variables}>
+			<Sheet title="Choose a version" isScrollable={false} onClose={onClose}>
 				<QueryState query={query} skeleton={<Spinner />} errorTitle="Versions could not be loaded">
 					{(versions) => <SearchableVersions versions={versions} {...listProps} />}
 				</QueryState>
-			</ScreenBody>
+			</Sheet>
 		</View>
 	);
 }

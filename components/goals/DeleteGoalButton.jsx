@@ -1,26 +1,8 @@
-import { useState } from 'react';
-
+import DeleteItemButton from '@/components/DeleteItemButton';
 import DeleteGoalDialog from '@/components/goals/DeleteGoalDialog';
-import { Button } from '@/components/ui/button';
 
-export default function DeleteGoalButton({ goal, onDeleted }) {
-	const [isConfirming, setIsConfirming] = useState(false);
-
+export default function DeleteGoalButton(dialogProps) {
 	return (
-		<>
-			<Button
-				variant="destructive"
-				label="Delete goal"
-				className="mt-2"
-				onPress={() => setIsConfirming(true)}
-			/>
-			{isConfirming && (
-				<DeleteGoalDialog
-					goal={goal}
-					onClose={() => setIsConfirming(false)}
-					onDeleted={onDeleted}
-				/>
-			)}
-		</>
+		<DeleteItemButton label="Delete goal" DialogComponent={DeleteGoalDialog} {...dialogProps} />
 	);
 }

@@ -2,12 +2,11 @@ import { View } from 'react-native';
 
 import BeforeAfterRow from '@/components/BeforeAfterRow';
 import StatRow from '@/components/StatRow';
-import SubjectLabel from '@/components/SubjectLabel';
+import SubjectRow from '@/components/SubjectRow';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { explainGoalStatus, formatPeriodMean, getGoalTitle } from '@/lib/goalFormats';
-import { getSubjectLabel } from '@/lib/subjectFormats';
 
 const STATUS_BADGES = {
 	closer: { label: 'Moving closer', icon: 'navigate' },
@@ -22,10 +21,9 @@ export default function GoalSummary({ goal }) {
 
 	return (
 		<View className="gap-2">
-			<View className="flex-row flex-wrap items-center justify-between gap-2">
-				<SubjectLabel subject={subject} label={getSubjectLabel(subject, sleepBasis)} />
+			<SubjectRow subject={subject} sleepBasis={sleepBasis}>
 				<Badge {...STATUS_BADGES[status]} />
-			</View>
+			</SubjectRow>
 			<BeforeAfterRow beforeAfter={goal.progress}>
 				<Text variant="headline">{getGoalTitle(goal)}</Text>
 			</BeforeAfterRow>

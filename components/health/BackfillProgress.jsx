@@ -15,7 +15,7 @@ export default function BackfillProgress({ progress }) {
 				title="Reading your last 12 weeks"
 				message="Each week becomes a version. Keep Weekdiff open for a moment."
 			/>
-			<View className="gap-2 px-1 pb-2">
+			<View className="gap-2 pb-2">
 				<ProgressBar label="Reading health data" progress={progress} />
 				<Text variant="secondary" aria-hidden>
 					{formatInteger(progress * 100)}% read

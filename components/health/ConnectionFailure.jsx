@@ -10,12 +10,12 @@ import { Card } from '@/components/ui/card';
 import { ScreenBody } from '@/components/ui/screen-body';
 import { SectionHeading } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { useCloseSheet } from '@/hooks/useCloseSheet';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { selectIsOnboarded } from '@/store/onboardingSlice';
 
 function FailureActions({ failure, onRetry }) {
 	const isOnboarded = useSelector(selectIsOnboarded);
-	const closeScreen = useCloseSheet();
+	const closeScreen = useCloseScreen();
 
 	const retryAction = { label: 'Try again', onPress: onRetry };
 	const exitAction = isOnboarded

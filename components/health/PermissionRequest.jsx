@@ -1,12 +1,22 @@
-import { Platform, View } from 'react-native';
-
+import { HEALTH_STORE_NAME } from '@/components/health/healthStoreName';
 import PermissionHeading from '@/components/health/PermissionHeading';
 import ReadTypeList from '@/components/health/ReadTypeList';
-import FeatureRow from '@/components/onboarding/FeatureRow';
 import { Button } from '@/components/ui/button';
+import { FeatureList } from '@/components/ui/feature-list';
 import { ScreenBody } from '@/components/ui/screen-body';
 
-const STORE_NAME = Platform.select({ android: 'Health Connect', default: 'Apple Health' });
+const PRIVACY_FEATURES = [
+	{
+		icon: 'eye-outline',
+		label: 'Read, never written',
+		detail: 'Next, you choose what to allow.',
+	},
+	{
+		icon: 'lock-closed-outline',
+		label: 'Compared on this phone',
+		detail: 'Your health data is never uploaded.',
+	},
+];
 
 export default function PermissionRequest({ onContinue }) {
 	return (
@@ -14,21 +24,10 @@ export default function PermissionRequest({ onContinue }) {
 			<PermissionHeading
 				icon="heart"
 				title="Fill in your last 12 weeks"
-				message={`Weekdiff reads four things from ${STORE_NAME}, so your report is ready today.`}
+				message={`Weekdiff reads four things from ${HEALTH_STORE_NAME}, so your report is ready today.`}
 			/>
 			<ReadTypeList />
-			<View className="gap-3.5 px-1 pt-3">
-				<FeatureRow
-					icon="eye-outline"
-					title="Read, never written"
-					description="Next, you choose what to allow."
-				/>
-				<FeatureRow
-					icon="lock-closed-outline"
-					title="Compared on this phone"
-					description="Your health data is never uploaded."
-				/>
-			</View>
+			<FeatureList features={PRIVACY_FEATURES} labelVariant="strong" className="px-1 pt-3" />
 		</ScreenBody>
 	);
 }

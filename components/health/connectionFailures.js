@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 
+import { HEALTH_STORE_NAME } from '@/components/health/healthStoreName';
+
 /** What the Permission screen shows for each read status that gave no data. */
 export const CONNECTION_FAILURES = {
 	denied: {
@@ -21,11 +23,7 @@ export const CONNECTION_FAILURES = {
 	unavailable: {
 		icon: 'phone-portrait-outline',
 		title: 'Health data is not available',
-		message: Platform.select({
-			android:
-				'This device does not offer Health Connect. Check-ins still give you a weekly report.',
-			default: 'This device does not offer Apple Health. Check-ins still give you a weekly report.',
-		}),
+		message: `This device does not offer ${HEALTH_STORE_NAME}. Check-ins still give you a weekly report.`,
 		isPermanent: true,
 	},
 	update_required: {

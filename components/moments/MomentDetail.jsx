@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { View } from 'react-native';
 
+import DeleteItemButton from '@/components/DeleteItemButton';
 import DeleteMomentDialog from '@/components/moments/DeleteMomentDialog';
 import MomentDateline from '@/components/moments/MomentDateline';
 import MomentFindings from '@/components/moments/MomentFindings';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { SectionHeading } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { useCloseSheet } from '@/hooks/useCloseSheet';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { MIN_PERIOD_VALUE_COUNT } from '@/lib/beforeAfter';
 import { formatElapsedWeeks, getMomentDates } from '@/lib/momentComparison';
@@ -86,8 +85,7 @@ function ComparedWeeks({ moment, dates }) {
 }
 
 export default function MomentDetail({ moment }) {
-	const closeScreen = useCloseSheet();
-	const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+	const closeScreen = useCloseScreen();
 	const dates = getMomentDates(moment.weekId);
 
 	return (
@@ -98,19 +96,12 @@ export default function MomentDetail({ moment }) {
 				firstComparisonDate={dates.firstComparisonDate}
 			/>
 			<ComparedWeeks moment={moment} dates={dates} />
-			<Button
-				variant="destructive"
+			<DeleteItemButton
 				label="Delete moment"
-				className="mt-2"
-				onPress={() => setIsConfirmingDeletion(true)}
+				DialogComponent={DeleteMomentDialog}
+				moment={moment}
+				onDeleted={closeScreen}
 			/>
-			{isConfirmingDeletion && (
-				<DeleteMomentDialog
-					moment={moment}
-					onClose={() => setIsConfirmingDeletion(false)}
-					onDeleted={closeScreen}
-				/>
-			)}
 		</>
 	);
 }

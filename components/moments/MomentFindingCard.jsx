@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
 import BeforeAfterRow from '@/components/BeforeAfterRow';
-import SubjectLabel from '@/components/SubjectLabel';
+import SubjectRow from '@/components/SubjectRow';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { CHANGE_KINDS } from '@/constants/changeKinds';
 import { cn } from '@/lib/classNames';
-import { formatSubjectValue, getSubjectLabel } from '@/lib/subjectFormats';
+import { formatSubjectValue } from '@/lib/subjectFormats';
 
 function PeriodMean({ label, value, valueClassName }) {
 	return (
@@ -26,14 +26,13 @@ export default function MomentFindingCard({ finding }) {
 
 	return (
 		<Card testID={`moment-finding-${subject}`} className="gap-2">
-			<View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-x-2">
-				<SubjectLabel subject={subject} label={getSubjectLabel(subject, sleepBasis)} />
+			<SubjectRow subject={subject} sleepBasis={sleepBasis}>
 				{kind ? (
 					<Badge {...CHANGE_KINDS[kind]} />
 				) : (
 					<Text variant="secondary">No notable change</Text>
 				)}
-			</View>
+			</SubjectRow>
 			<BeforeAfterRow beforeAfter={finding}>
 				<View className="flex-row flex-wrap gap-2 max-[359px]:gap-1">
 					<PeriodMean

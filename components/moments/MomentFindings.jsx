@@ -2,7 +2,6 @@ import MomentFindingCard from '@/components/moments/MomentFindingCard';
 import SubjectLabel from '@/components/SubjectLabel';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { SectionFootnote } from '@/components/ui/section';
-import { getSubjectLabel } from '@/lib/subjectFormats';
 
 /** Lists every subject: changed ones, then unchanged ones, then those without enough data. */
 export default function MomentFindings({ findings }) {
@@ -32,9 +31,7 @@ export default function MomentFindings({ findings }) {
 							<ListRow
 								key={subject}
 								testID={`moment-finding-${subject}`}
-								label={
-									<SubjectLabel subject={subject} label={getSubjectLabel(subject, sleepBasis)} />
-								}
+								label={<SubjectLabel subject={subject} sleepBasis={sleepBasis} />}
 								value="Not enough data"
 							/>
 						))}

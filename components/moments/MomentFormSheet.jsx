@@ -9,7 +9,6 @@ import { FieldError, TextField } from '@/components/ui/text-field';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { countCharacters } from '@/lib/characters';
 import { getLocalDate } from '@/lib/weeks';
 import { MAX_TITLE_LENGTH, momentSchema } from '@/schemas/moment';
 import { useSaveMomentMutation } from '@/store/momentsApi';
@@ -67,7 +66,6 @@ export default function MomentFormSheet({ title, moment }) {
 				returnKeyType="done"
 				autoFocus={!moment}
 				characterLimit={MAX_TITLE_LENGTH}
-				countCharacters={(text) => countCharacters(text.trim())}
 			/>
 			<DateField control={control} today={today} />
 			<SectionFootnote>

@@ -1,15 +1,14 @@
-import { router } from 'expo-router';
-
-import { EmptyState } from '@/components/ui/empty-state';
+import { NotFoundState } from '@/components/ui/not-found-state';
 import { QueryState } from '@/components/ui/query-state';
 
 const ERROR_VIEWS = {
 	not_found: (
-		<EmptyState
+		<NotFoundState
 			icon="flag-outline"
 			title="This moment does not exist"
 			message="It may have been deleted."
-			action={{ label: 'Go to Moments', onPress: () => router.dismissTo('/moments') }}
+			exitLabel="Go to Moments"
+			exitHref="/moments"
 		/>
 	),
 };

@@ -23,7 +23,7 @@ function LargestChange({ change }) {
 
 	return (
 		<BeforeAfterRow beforeAfter={change}>
-			<SubjectLabel subject={subject} label={getSubjectLabel(subject, change.sleepBasis)} />
+			<SubjectLabel subject={subject} sleepBasis={change.sleepBasis} />
 			<View
 				accessible
 				aria-label={`${describeChange(change)}, from ${beforeText} to ${afterText}`}

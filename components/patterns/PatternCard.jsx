@@ -1,12 +1,9 @@
-import { View } from 'react-native';
-
 import PatternChart from '@/components/patterns/PatternChart';
-import SubjectLabel from '@/components/SubjectLabel';
+import SubjectRow from '@/components/SubjectRow';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { describePattern } from '@/lib/patterns/patternText';
-import { getSubjectLabel } from '@/lib/subjectFormats';
 
 const DIRECTION_BADGES = {
 	rising: { label: 'Rising', icon: 'trending-up' },
@@ -19,10 +16,9 @@ export default function PatternCard({ pattern, moments, dateLabels }) {
 
 	return (
 		<Card testID={`pattern-${subject}`}>
-			<View className="flex-row flex-wrap items-center justify-between gap-2">
-				<SubjectLabel subject={subject} label={getSubjectLabel(subject, sleepBasis)} />
+			<SubjectRow subject={subject} sleepBasis={sleepBasis}>
 				<Badge {...DIRECTION_BADGES[trend.direction]} />
-			</View>
+			</SubjectRow>
 			<Text variant="cardTitle" className="mb-2.5 mt-1.5">
 				{describePattern(pattern)}
 			</Text>

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import FeatureList from '@/components/billing/FeatureList';
 import PatternCard from '@/components/patterns/PatternCard';
 import { Button } from '@/components/ui/button';
+import { FeatureList } from '@/components/ui/feature-list';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { Text } from '@/components/ui/text';
 import { computeTrend } from '@/lib/patterns/trend';

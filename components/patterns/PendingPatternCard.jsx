@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import SubjectLabel from '@/components/SubjectLabel';
+import SubjectRow from '@/components/SubjectRow';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -8,7 +8,6 @@ import { useTheme } from '@/hooks/useTheme';
 import { isArea } from '@/lib/history';
 import { PATTERN_RANGES } from '@/lib/patterns/ranges';
 import { MIN_PATTERN_WEEK_COUNT } from '@/lib/patterns/trend';
-import { getSubjectLabel } from '@/lib/subjectFormats';
 import { formatCount } from '@/lib/textFormats';
 
 function WeekSegments({ subject, valueCount }) {
@@ -34,14 +33,13 @@ export default function PendingPatternCard({ pattern, onSelectRange }) {
 
 	return (
 		<Card variant="missing" testID={`pattern-${subject}`} className="gap-2.5">
-			<View className="flex-row flex-wrap items-center justify-between gap-2">
-				<SubjectLabel subject={subject} label={getSubjectLabel(subject, sleepBasis)} />
+			<SubjectRow subject={subject} sleepBasis={sleepBasis}>
 				{valueCount > 0 && (
 					<Text variant="secondary">
 						{valueCount} of {MIN_PATTERN_WEEK_COUNT} weeks
 					</Text>
 				)}
-			</View>
+			</SubjectRow>
 			<WeekSegments subject={subject} valueCount={valueCount} />
 			<Text variant="secondary">
 				Needs {neededWeeks} of {isArea(subject) ? 'answers' : 'data'}.

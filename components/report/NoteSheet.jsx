@@ -7,7 +7,6 @@ import { TextField } from '@/components/ui/text-field';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useVersionDates } from '@/hooks/useVersionDates';
-import { countCharacters } from '@/lib/characters';
 import { MAX_NOTE_LENGTH, noteSchema } from '@/schemas/note';
 import { useSaveNoteMutation } from '@/store/notesApi';
 
@@ -52,7 +51,7 @@ export default function NoteSheet({ note }) {
 				multiline
 				autoFocus
 				characterLimit={MAX_NOTE_LENGTH}
-				countCharacters={(text) => countCharacters(text.trim())}
+
 				className="max-h-56"
 			/>
 			<SectionFootnote>

@@ -1,20 +1,16 @@
-import { router } from 'expo-router';
-
+import LockedState from '@/components/billing/LockedState';
 import ReportSkeleton from '@/components/report/ReportSkeleton';
 import UnknownVersionState from '@/components/report/UnknownVersionState';
-import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { FREE_VERSION_COUNT } from '@/lib/entitlement';
-import { getPaywallRoute } from '@/lib/paywallRoute';
 
 const ERROR_VIEWS = {
 	not_found: <UnknownVersionState />,
 	locked: (
-		<EmptyState
-			icon="lock-closed-outline"
+		<LockedState
+			feature="history"
 			title="This version is locked"
 			message={`Your latest ${FREE_VERSION_COUNT} versions are free. Earlier ones stay on your phone, and open with a subscription.`}
-			action={{ label: 'See plans', onPress: () => router.push(getPaywallRoute('history')) }}
 		/>
 	),
 };

@@ -2,29 +2,23 @@ import { View } from 'react-native';
 
 import { HEALTH_STATES } from '@/components/settings/healthStates';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { IconCircle } from '@/components/ui/icon-circle';
 import { Text } from '@/components/ui/text';
 import { useDateFormats } from '@/hooks/useDateFormats';
-import { cn } from '@/lib/classNames';
+
+// Above this scale, "Disconnected" does not fit beside the icon on a 320-point screen.
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 export default function HealthStatusCard({ state, lastSuccessAt }) {
 	const { formatDateTime } = useDateFormats();
 	const { label, icon, message } = HEALTH_STATES[state];
-	const isConnected = state === 'connected';
 
 	return (
 		<Card className="gap-3">
 			<View className="flex-row items-center gap-3">
-				<View
-					className={cn(
-						'h-12 w-12 items-center justify-center rounded-full',
-						isConnected ? 'bg-primary' : 'bg-border',
-					)}
-				>
-					<Icon name={icon} size={24} color={isConnected ? 'primaryForeground' : 'foreground'} />
-				</View>
+				<IconCircle icon={icon} variant={state === 'connected' ? 'primary' : 'muted'} />
 				<View className="flex-1">
-					<Text variant="headline" role="heading">
+					<Text variant="headline" role="heading" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
 						{label}
 					</Text>
 					<Text variant="secondary">

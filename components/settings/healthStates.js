@@ -1,9 +1,4 @@
-import { Platform } from 'react-native';
-
-export const HEALTH_STORE_NAME = Platform.select({
-	android: 'Health Connect',
-	default: 'Apple Health',
-});
+import { HEALTH_STORE_NAME } from '@/components/health/healthStoreName';
 
 /** The presentation of each `state` of the source status. */
 export const HEALTH_STATES = {

@@ -55,7 +55,7 @@ function TemplateOption({ templateId, changes, isSelected, isLocked, ...pressabl
 					</View>
 				)}
 			</View>
-			<Text variant="caption" className={cn('px-0.5', isSelected && 'text-foreground')}>
+			<Text variant="caption" className={cn('px-1', isSelected && 'text-foreground')}>
 				{label}
 			</Text>
 		</Pressable>

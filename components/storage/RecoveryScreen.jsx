@@ -1,15 +1,14 @@
 import { PortalHost } from '@rn-primitives/portal';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Logo from '@/components/Logo';
+import LogoLabel from '@/components/LogoLabel';
 import EraseDatabaseButton from '@/components/storage/EraseDatabaseButton';
 import OpenAppStoreButton from '@/components/storage/OpenAppStoreButton';
 import { Button } from '@/components/ui/button';
+import { HeaderlessScreen } from '@/components/ui/headerless-screen';
 import { ListGroup, ListRow } from '@/components/ui/list';
-import { ScreenBody } from '@/components/ui/screen-body';
+import { ScreenIntro } from '@/components/ui/screen-intro';
 import { SectionHeading } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import { ToastHost } from '@/components/ui/toast';
 
 const RESTART_STEP = { icon: 'power-outline', label: 'Restart your phone' };
@@ -43,7 +42,6 @@ const COPY_BY_ERROR_CODE = {
 
 /** Renders instead of the routes, so it has its own hosts for dialogs and toasts. */
 export default function RecoveryScreen({ errorCode, isRetrying, onRetry }) {
-	const insets = useSafeAreaInsets();
 	const copy = COPY_BY_ERROR_CODE[errorCode] ?? COPY_BY_ERROR_CODE.database_unopenable;
 	const isUpdateRequired = errorCode === 'database_too_new';
 	// After a timeout the database may be intact, and its queue is still blocked.
@@ -64,26 +62,16 @@ export default function RecoveryScreen({ errorCode, isRetrying, onRetry }) {
 
 	return (
 		<>
-			<View className="flex-1" style={{ paddingTop: insets.top }}>
-				<ScreenBody footer={footer} contentClassName="pt-6">
-					<View className="flex-row items-center gap-2 px-1">
-						<Logo />
-						<Text variant="header" className="text-tint">
-							Weekdiff
-						</Text>
-					</View>
-					<Text variant="display" role="heading" className="mt-2 px-1">
-						{copy.title}
-					</Text>
-					<Text className="mb-2 px-1 text-muted-foreground">{copy.message}</Text>
-					<SectionHeading title="What can help" />
-					<ListGroup>
-						{copy.steps.map((step) => (
-							<ListRow key={step.label} {...step} />
-						))}
-					</ListGroup>
-				</ScreenBody>
-			</View>
+			<HeaderlessScreen footer={footer} contentClassName="pt-6">
+				<LogoLabel label="Weekdiff" />
+				<ScreenIntro title={copy.title} message={copy.message} />
+				<SectionHeading title="What can help" />
+				<ListGroup>
+					{copy.steps.map((step) => (
+						<ListRow key={step.label} {...step} />
+					))}
+				</ListGroup>
+			</HeaderlessScreen>
 			<PortalHost />
 			<ToastHost />
 		</>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import Headline from '@/components/report/Headline';
-import SubjectLabel from '@/components/SubjectLabel';
+import SubjectRow from '@/components/SubjectRow';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { CHANGE_KINDS } from '@/constants/changeKinds';
@@ -9,7 +9,6 @@ import { SUBJECTS } from '@/constants/subjects';
 import { useVersionDates } from '@/hooks/useVersionDates';
 import { createValueHeadline, formatCoverage, formatCurrentValue } from '@/lib/findings/valueText';
 import { isArea } from '@/lib/history';
-import { getSubjectLabel } from '@/lib/subjectFormats';
 
 export default function SubjectHeading({ finding, version }) {
 	const dates = useVersionDates(version);
@@ -18,10 +17,9 @@ export default function SubjectHeading({ finding, version }) {
 
 	return (
 		<View className="gap-0.5">
-			<View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-2">
-				<SubjectLabel subject={subject} label={getSubjectLabel(subject, sleepBasis)} />
+			<SubjectRow subject={subject} sleepBasis={sleepBasis}>
 				{hasValue && kind !== null && <Badge {...CHANGE_KINDS[kind]} />}
-			</View>
+			</SubjectRow>
 			{hasValue ? (
 				<Headline
 					{...createValueHeadline(finding)}

@@ -43,7 +43,7 @@ export function AlertDialog({
 	return (
 		<Dialog.Root open onOpenChange={handleDismiss} style={ROOT_STYLE}>
 			<Dialog.Portal>
-				<WindowOverlay isModal>
+				<WindowOverlay isModal onRequestClose={handleDismiss}>
 					<View
 						className="absolute inset-0 items-center justify-center bg-black/60 px-6 py-16"
 						style={variables}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { cn } from '@/lib/classNames';
 
 const VARIANT_ICONS = {
@@ -11,22 +12,28 @@ const VARIANT_ICONS = {
 	error: { name: 'alert-circle', color: 'destructive' },
 };
 
-/** A notice. With `onPress`, it is a button with a chevron. `children` follow the message. */
+/**
+ * A notice. With `onPress`, it is a button with a chevron. `children` follow the message.
+ * With `isAnnounced`, a screen reader speaks it when it appears.
+ */
 export function Banner({
 	variant = 'tinted',
 	icon = VARIANT_ICONS[variant].name,
 	title,
 	message,
+	isAnnounced = variant === 'error',
 	onPress,
 	className,
 	children,
 	...cardProps
 }) {
+	useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : null);
+
 	return (
 		<Card
 			variant={variant}
 			onPress={onPress}
-			aria-live={variant === 'error' ? 'polite' : 'off'}
+
 			className={cn('flex-row items-center gap-3 py-3', className)}
 			{...cardProps}
 		>

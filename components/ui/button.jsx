@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/classNames';
 
 const getButtonClasses = cva(
-	'flex-row items-center justify-center gap-2 rounded-button px-5 py-2.5 active:opacity-70',
+	'max-w-full flex-row items-center justify-center gap-2 rounded-button px-5 py-2.5 active:opacity-70',
 	{
 		variants: {
 			variant: {

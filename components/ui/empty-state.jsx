@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
+import { IconCircle } from '@/components/ui/icon-circle';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/classNames';
 
@@ -9,14 +9,12 @@ import { cn } from '@/lib/classNames';
 export function EmptyState({ icon, title, message, action, isError = false, className }) {
 	return (
 		<View className={cn('grow items-center justify-center gap-2 px-4 py-10', className)}>
-			<View
-				className={cn(
-					'mb-3 h-[72px] w-[72px] items-center justify-center rounded-full',
-					isError ? 'bg-destructive-surface' : 'bg-tint-surface',
-				)}
-			>
-				<Icon name={icon} size={32} color={isError ? 'destructive' : 'tint'} />
-			</View>
+			<IconCircle
+				icon={icon}
+				variant={isError ? 'destructive' : 'tinted'}
+				size="large"
+				className="mb-3"
+			/>
 			<Text variant="headline" role="heading" className="max-w-xs text-center">
 				{title}
 			</Text>

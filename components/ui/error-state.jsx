@@ -5,7 +5,6 @@ export function ErrorState({
 	message = 'Nothing was changed. Try again in a moment.',
 	onRetry,
 	isRetrying = false,
-	className,
 }) {
 	return (
 		<EmptyState
@@ -14,7 +13,6 @@ export function ErrorState({
 			title={title}
 			message={message}
 			action={{ label: 'Try again', onPress: () => onRetry(), isLoading: isRetrying }}
-			className={className}
 		/>
 	);
 }

@@ -26,7 +26,6 @@ export function HeaderButton({
 	icon,
 	isLoading = false,
 	disabled = false,
-	className,
 	...pressableProps
 }) {
 	return (
@@ -38,7 +37,6 @@ export function HeaderButton({
 			className={cn(
 				'min-h-11 min-w-11 items-center justify-center px-2.5 active:opacity-50',
 				disabled && 'opacity-40',
-				className,
 			)}
 			{...pressableProps}
 		>

@@ -18,7 +18,12 @@ function Segment({ option, isSelected, onPress }) {
 			className="min-h-11 grow p-[3px] active:opacity-60"
 			style={{ flexBasis: MIN_SEGMENT_WIDTH * fontScale }}
 		>
-			<View className={cn('grow justify-center rounded-[9px] py-1', isSelected && 'bg-background')}>
+			<View
+				className={cn(
+					'grow justify-center overflow-hidden rounded-[9px] py-1',
+					isSelected && 'bg-background',
+				)}
+			>
 				<Text
 					variant="secondary"
 					className={cn(

@@ -3,49 +3,39 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertDialog } from '@/components/ui/alert-dialog';
 import { HeaderButton } from '@/components/ui/header-button';
+import { HeaderTitle } from '@/components/ui/header-title';
 import { ScreenBody } from '@/components/ui/screen-body';
-import { Text } from '@/components/ui/text';
-import { MAX_HEADER_FONT_SCALE } from '@/constants/theme';
-import { useCloseSheet } from '@/hooks/useCloseSheet';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
-export function SheetCloseButton() {
-	const closeSheet = useCloseSheet();
-	return <HeaderButton icon="close" label="Close" onPress={closeSheet} />;
+export function SheetCloseButton({ onClose }) {
+	const closeScreen = useCloseScreen();
+	return <HeaderButton icon="close" label="Close" onPress={onClose ?? closeScreen} />;
 }
 
-function SheetHeader({ title, action }) {
+function SheetHeader({ title, action, onClose }) {
 	return (
 		<View className="min-h-14 flex-row items-center px-1.5">
 			<View className="min-w-20 flex-1 items-start">
-				<SheetCloseButton />
+				<SheetCloseButton onClose={onClose} />
 			</View>
-			{title ? (
-				<Text
-					variant="header"
-					role="heading"
-					maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-					className="shrink text-center"
-				>
-					{title}
-				</Text>
-			) : null}
+			{title ? <HeaderTitle>{title}</HeaderTitle> : null}
 			<View className="min-w-20 flex-1 items-end">{action && <HeaderButton {...action} />}</View>
 		</View>
 	);
 }
 
 /**
- * The frame of a route presented as a page sheet. `action` holds the props of a `HeaderButton`,
- * and `discardGuard` is the result of `useDiscardGuard`.
+ * The frame of a page sheet. `action` holds the props of a `HeaderButton`, and `discardGuard` is
+ * the result of `useDiscardGuard`. Without `onClose`, the close button removes the route.
  */
-export function Sheet({ title, action, discardGuard, ...bodyProps }) {
+export function Sheet({ title, action, discardGuard, onClose, ...bodyProps }) {
 	const insets = useSafeAreaInsets();
 	// An iOS page sheet starts below the status bar. An Android modal fills the window.
 	const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
 
 	return (
 		<View className="flex-1 bg-background" style={{ paddingTop }}>
-			<SheetHeader title={title} action={action} />
+			<SheetHeader title={title} action={action} onClose={onClose} />
 			<ScreenBody {...bodyProps} />
 			{discardGuard && (
 				<AlertDialog

@@ -15,12 +15,12 @@ function HeaderActions({ actions }) {
 }
 
 /** A screen under the native header. Each of `actions` holds the props of a `HeaderButton`. */
-export function StackScreen({ title, actions = [], options, ...bodyProps }) {
+export function StackScreen({ title, actions = [], ...bodyProps }) {
 	const headerRight = actions.length > 0 ? () => <HeaderActions actions={actions} /> : undefined;
 
 	return (
 		<>
-			<Stack.Screen options={{ title, headerRight, ...options }} />
+			<Stack.Screen options={{ title, headerRight }} />
 			<ScreenBody {...bodyProps} />
 		</>
 	);

@@ -2,15 +2,19 @@ import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
+import { countCharacters } from '@/lib/characters';
 import { cn } from '@/lib/classNames';
 
 export function FieldError({ message }) {
+	useAnnouncement(message);
+
 	if (!message) {
 		return null;
 	}
 	return (
-		<Text variant="secondary" role="alert" aria-live="polite" className="px-1 text-destructive">
+		<Text variant="secondary" role="alert" className="px-1 text-destructive">
 			{message}
 		</Text>
 	);
@@ -29,15 +33,14 @@ function CharacterCounter({ count, limit }) {
 }
 
 /**
- * A react-hook-form field whose value is a string. `characterLimit` shows a counter and does not
- * truncate pasted text: the schema rejects a value that is too long.
+ * A react-hook-form field whose value is a string. `characterLimit` shows a counter of the trimmed
+ * value, and does not truncate pasted text: the schema rejects a value that is too long.
  */
 export function TextField({
 	control,
 	name,
 	label,
 	characterLimit,
-	countCharacters = (text) => text.length,
 	multiline = false,
 	className,
 	...inputProps
@@ -77,7 +80,7 @@ export function TextField({
 					<FieldError message={error?.message} />
 				</View>
 				{characterLimit !== undefined && (
-					<CharacterCounter count={countCharacters(value)} limit={characterLimit} />
+					<CharacterCounter count={countCharacters(value.trim())} limit={characterLimit} />
 				)}
 			</View>
 		</View>

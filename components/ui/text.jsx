@@ -13,7 +13,8 @@ const getTextClasses = cva('text-foreground', {
 			tabTitle: 'font-semibold text-tab-title tracking-[-0.6px]',
 			heroNumber: 'font-semibold text-hero-number tracking-[-1px]',
 			number: 'font-semibold text-number tracking-[-0.5px]',
-			unit: 'font-semibold text-label tracking-[0px] text-muted-foreground',
+			// Inherits its line height: Android applies that of a nested text to the whole line.
+			unit: 'font-semibold text-[15px] tracking-[0px] text-muted-foreground',
 			title: 'font-semibold text-title',
 			header: 'font-semibold text-header',
 			body: 'font-sans text-body',

@@ -1,19 +1,21 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { WindowOverlay } from '@/components/ui/window-overlay';
-import { FLOATING_SHADOW } from '@/constants/theme';
+import { ANIMATION_DURATION_MS, FLOATING_SHADOW } from '@/constants/theme';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 
 const TOAST_TYPES = {
 	success: { icon: 'checkmark-circle', color: 'tint', durationMs: 3000 },
 	error: { icon: 'alert-circle', color: 'destructive', durationMs: 6000 },
 };
 
-const EXIT_DURATION_MS = 500;
+const SLIDE_ANIMATION = { type: 'timing', duration: ANIMATION_DURATION_MS };
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 // Keeps the header buttons of a screen or sheet uncovered.
 const HEADER_CLEARANCE = 68;
@@ -32,19 +34,24 @@ export function showErrorToast(message) {
 	publishToast('error', message);
 }
 
-function renderToast({ type, text1 }) {
+function renderToast({ type, text1, onPress }) {
 	const { icon, color } = TOAST_TYPES[type];
 
 	return (
-		<View
-			className="mx-4 flex-row items-center gap-2 rounded-3xl border border-border bg-card py-3 pl-3.5 pr-5"
+		<Pressable
+			accessible={false}
+			onPress={onPress}
+			// The library's pan responder cancels `onPress` once the touch moves by 2 points.
+			onPressOut={onPress}
+			className="mx-4 flex-row items-center gap-2 rounded-3xl border border-border bg-card px-3.5 py-3"
 			style={FLOATING_SHADOW}
 		>
 			<Icon name={icon} size={22} color={color} />
 			<Text variant="label" role="alert" className="shrink">
 				{text1}
 			</Text>
-		</View>
+			<Icon name="close" size={18} color="mutedForeground" />
+		</Pressable>
 	);
 }
 
@@ -52,6 +59,7 @@ const TOAST_RENDERERS = { success: renderToast, error: renderToast };
 
 export function ToastHost() {
 	const insets = useSafeAreaInsets();
+	const isMotionReduced = useIsMotionReduced();
 	const [toast, setToast] = useState(null);
 
 	useEffect(() => {
@@ -66,10 +74,15 @@ export function ToastHost() {
 			return undefined;
 		}
 		const { durationMs } = TOAST_TYPES[toast.type];
-		Toast.show({ type: toast.type, text1: toast.message, visibilityTime: durationMs });
+		Toast.show({
+			type: toast.type,
+			text1: toast.message,
+			visibilityTime: durationMs,
+			onPress: () => setToast(null),
+		});
 		AccessibilityInfo.announceForAccessibility(toast.message);
 		// A hidden toast stays in the accessibility tree until it unmounts.
-		const timeout = setTimeout(() => setToast(null), durationMs + EXIT_DURATION_MS);
+		const timeout = setTimeout(() => setToast(null), durationMs + ANIMATION_DURATION_MS);
 		return () => clearTimeout(timeout);
 	}, [toast]);
 
@@ -78,8 +91,12 @@ export function ToastHost() {
 	}
 	// The key mounts one overlay per toast, above any sheet opened since the previous toast.
 	return (
-		<WindowOverlay key={toast.id} isModal={false}>
-			<Toast config={TOAST_RENDERERS} topOffset={insets.top + HEADER_CLEARANCE} />
+		<WindowOverlay key={toast.id}>
+			<Toast
+				config={TOAST_RENDERERS}
+				animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
+				topOffset={insets.top + HEADER_CLEARANCE}
+			/>
 		</WindowOverlay>
 	);
 }

@@ -1,11 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import VersionQueryState from '@/components/report/VersionQueryState';
 import ExplanationCard from '@/components/subjectDetail/ExplanationCard';
 import MetricDetail from '@/components/subjectDetail/MetricDetail';
 import RecentAnswersCard from '@/components/subjectDetail/RecentAnswersCard';
 import SubjectHeading from '@/components/subjectDetail/SubjectHeading';
-import { EmptyState } from '@/components/ui/empty-state';
+import { NotFoundState } from '@/components/ui/not-found-state';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { findBySubject } from '@/lib/findings/sections';
 import { isArea } from '@/lib/history';
@@ -23,14 +23,10 @@ function SubjectContent({ report, subject }) {
 
 	if (!finding) {
 		return (
-			<EmptyState
-				icon="trail-sign-outline"
+			<NotFoundState
 				title="This is not part of a report"
-				message="The link may be incomplete or out of date."
-				action={{
-					label: 'Open the report',
-					onPress: () => router.dismissTo(`/report/${report.weekId}`),
-				}}
+				exitLabel="Open the report"
+				exitHref={`/report/${report.weekId}`}
 			/>
 		);
 	}

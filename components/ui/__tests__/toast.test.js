@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { showErrorToast, showSuccessToast, ToastHost } from '@/components/ui/toast';
 import { renderComponent } from '@/test/renderComponent';
@@ -11,6 +11,15 @@ describe('ToastHost', () => {
 		act(() => showErrorToast('Not saved'));
 
 		expect(screen.getByRole('alert')).toHaveTextContent('Not saved');
+	});
+
+	it.each(['press', 'pressOut'])('dismisses a toast on %s', async (eventName) => {
+		await renderComponent(<ToastHost />);
+		act(() => showErrorToast('Not saved'));
+
+		fireEvent(screen.getByText('Not saved'), eventName);
+
+		expect(screen.queryByText('Not saved')).toBeNull();
 	});
 
 	it('unmounts a toast after its duration', async () => {

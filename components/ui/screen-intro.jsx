@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 
-export default function FileScreenIntro({ title, message }) {
+export function ScreenIntro({ title, message }) {
 	return (
 		<View className="mb-2 gap-2">
 			<Text variant="summary" role="heading">

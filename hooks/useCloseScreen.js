@@ -6,7 +6,7 @@ import { useCallback } from 'react';
  * Returns a function that removes the calling route, and does nothing once it is removed.
  * A route with no history is replaced by the Changelog.
  */
-export function useCloseSheet() {
+export function useCloseScreen() {
 	const navigation = useNavigation();
 	const { key: routeKey } = useRoute();
 

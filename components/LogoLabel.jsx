@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Logo from '@/components/Logo';
 import { Text } from '@/components/ui/text';
 
-export default function TierLabel({ label }) {
+export default function LogoLabel({ label }) {
 	return (
 		<View className="flex-row items-center gap-2">
 			<Logo size={22} />
