@@ -7,13 +7,13 @@ import notifee, { EventType } from '@notifee/react-native';
 export function listenForTaps() {
 	const listeners = new Set();
 	const handledTapKeys = new Set();
-	let pendingTarget = null;
+	let pendingTap = null;
 
 	function deliverPendingTap() {
-		if (pendingTarget !== null && listeners.size > 0) {
-			const target = pendingTarget;
-			pendingTarget = null;
-			listeners.forEach((listener) => listener(target));
+		if (pendingTap !== null && listeners.size > 0) {
+			const tap = pendingTap;
+			pendingTap = null;
+			listeners.forEach((listener) => listener(tap));
 		}
 	}
 
@@ -23,7 +23,7 @@ export function listenForTaps() {
 		const tapKey = `${id}:${data.timestamp}`;
 		if (!handledTapKeys.has(tapKey)) {
 			handledTapKeys.add(tapKey);
-			pendingTarget = data.target;
+			pendingTap = { target: data.target, weekId: data.weekId };
 			deliverPendingTap();
 		}
 	}

@@ -5,13 +5,13 @@ import { listenForTaps } from '@/adapters/notificationTaps';
 const ANDROID_CHANNEL = { id: 'weekly', name: 'Weekly report and check-in', sound: 'default' };
 const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
 
-function scheduleNotification({ id, timestamp, title, body, target }) {
+function scheduleNotification({ id, timestamp, title, body, target, weekId }) {
 	return notifee.createTriggerNotification(
 		{
 			id,
 			title,
 			body,
-			data: { target, timestamp: String(timestamp) },
+			data: { target, weekId, timestamp: String(timestamp) },
 			android: {
 				channelId: ANDROID_CHANNEL.id,
 				smallIcon: 'ic_notification',

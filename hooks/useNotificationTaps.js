@@ -30,9 +30,10 @@ export function useNotificationTaps() {
 			}
 		}
 
-		return notifications.subscribeToTaps((target) => {
+		return notifications.subscribeToTaps(({ target, weekId }) => {
 			if (target === 'check_in') {
-				router.navigate('/check-in');
+				const isLate = getWeekOffset(weekId, getWeekId(clock.getNow())) === 1;
+				router.navigate(isLate ? `/check-in?weekId=${weekId}` : '/check-in');
 			} else {
 				openLatestReport();
 			}

@@ -9,11 +9,12 @@ const REPORT_TIME = '08:00';
 
 /**
  * @typedef {object} ScheduledNotification
- * @property {string} id - Derived from the week that the notification is about.
+ * @property {string} id - Derived from `target` and `weekId`.
  * @property {number} timestamp - Epoch milliseconds.
  * @property {string} title
  * @property {string} body
  * @property {'report'|'check_in'} target
+ * @property {string} weekId - The week that the notification is about.
  */
 
 function getLocalTimestamp(weekId, isoDay, time) {
@@ -28,6 +29,7 @@ function createReportNotification(weekId) {
 		title: 'Your Monday report',
 		body: 'Last week has closed. See what changed.',
 		target: 'report',
+		weekId,
 	};
 }
 
@@ -38,6 +40,7 @@ function createReminderNotification(weekId, { reminderDay, reminderTime }) {
 		title: 'How is this week going?',
 		body: 'Four questions, under a minute.',
 		target: 'check_in',
+		weekId,
 	};
 }
 

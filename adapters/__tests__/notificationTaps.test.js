@@ -8,9 +8,10 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { listenForTaps } from '@/adapters/notificationTaps';
 
 const EVENT_NAME = 'app.notifee.notification-event';
+const TAP = { target: 'check_in', weekId: '2027-W01' };
 const REMINDER = {
 	id: 'check-in-2027-W01',
-	data: { target: 'check_in', timestamp: '1799604000000' },
+	data: { ...TAP, timestamp: '1799604000000' },
 };
 const PRESS_EVENT = { type: EventType.PRESS, detail: { notification: REMINDER } };
 
@@ -37,7 +38,7 @@ describe('listenForTaps', () => {
 
 		emitForegroundEvent(PRESS_EVENT);
 
-		expect(listener.mock.calls).toEqual([['check_in']]);
+		expect(listener.mock.calls).toEqual([[TAP]]);
 	});
 
 	it('delivers a background tap', () => {
@@ -45,7 +46,7 @@ describe('listenForTaps', () => {
 
 		emitBackgroundEvent(PRESS_EVENT);
 
-		expect(listener.mock.calls).toEqual([['check_in']]);
+		expect(listener.mock.calls).toEqual([[TAP]]);
 	});
 
 	it('delivers an earlier tap to the first subscription only', () => {
@@ -55,7 +56,7 @@ describe('listenForTaps', () => {
 		unsubscribe();
 		subscribeToTaps(listener);
 
-		expect(listener.mock.calls).toEqual([['check_in']]);
+		expect(listener.mock.calls).toEqual([[TAP]]);
 	});
 
 	it('delivers the initial notification', async () => {
@@ -64,7 +65,7 @@ describe('listenForTaps', () => {
 		subscribeToTaps(listener);
 		await flushPromises();
 
-		expect(listener.mock.calls).toEqual([['check_in']]);
+		expect(listener.mock.calls).toEqual([[TAP]]);
 	});
 
 	it('delivers a tap once when it is both an event and the initial notification', async () => {

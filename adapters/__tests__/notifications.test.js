@@ -10,6 +10,7 @@ const REPORT_NOTIFICATION = {
 	title: 'A new version is ready',
 	body: 'See what changed last week.',
 	target: 'report',
+	weekId: '2027-W01',
 };
 
 function createAdapter(keyValueStorage = createFakeKeyValueStorage()) {
@@ -83,9 +84,9 @@ describe('replaceSchedule', () => {
 	it('passes the content and the tap target', async () => {
 		await createAdapter().replaceSchedule([REPORT_NOTIFICATION]);
 
-		const { id, title, body, target } = REPORT_NOTIFICATION;
+		const { id, title, body, target, weekId } = REPORT_NOTIFICATION;
 		const [notification] = notifeeNativeModule.createTriggerNotification.mock.lastCall;
-		expect(notification).toMatchObject({ id, title, body, data: { target } });
+		expect(notification).toMatchObject({ id, title, body, data: { target, weekId } });
 	});
 
 	it('skips a notification with a past timestamp', async () => {

@@ -12,7 +12,7 @@ export function createFakeNotifications({ onPermissionAnswer } = {}) {
 	let permission = 'not_asked';
 	let permissionAnswer = 'granted';
 	let schedule = [];
-	let pendingTapTarget = null;
+	let pendingTap = null;
 
 	return {
 		async getPermission() {
@@ -34,10 +34,10 @@ export function createFakeNotifications({ onPermissionAnswer } = {}) {
 		},
 		subscribeToTaps(listener) {
 			tapListeners.add(listener);
-			if (pendingTapTarget !== null) {
-				const target = pendingTapTarget;
-				pendingTapTarget = null;
-				listener(target);
+			if (pendingTap !== null) {
+				const tap = pendingTap;
+				pendingTap = null;
+				listener(tap);
 			}
 			return () => {
 				tapListeners.delete(listener);
@@ -56,11 +56,11 @@ export function createFakeNotifications({ onPermissionAnswer } = {}) {
 			return schedule;
 		},
 		/** Without a listener, the tap is delivered on the next subscription, as on a cold start. */
-		emitTap(target) {
+		emitTap(tap) {
 			if (tapListeners.size === 0) {
-				pendingTapTarget = target;
+				pendingTap = tap;
 			}
-			tapListeners.forEach((listener) => listener(target));
+			tapListeners.forEach((listener) => listener(tap));
 		},
 	};
 }

@@ -5,13 +5,14 @@ import PanelChip from '@/dev/panel/PanelChip';
 import { PANEL_COLORS } from '@/dev/panel/panelColors';
 import PanelSection from '@/dev/panel/PanelSection';
 import { SCENARIOS } from '@/dev/scenarios/scenarios';
+import { getWeekId } from '@/lib/weeks';
 
 export default function DevPanel({ environment, onRelaunch, onClose }) {
 	const { clock, notifications } = environment.dependencies;
 
 	function emitTap(target) {
 		onClose();
-		notifications.emitTap(target);
+		notifications.emitTap({ target, weekId: getWeekId(clock.getNow()) });
 	}
 
 	return (

@@ -28,11 +28,20 @@ function listScheduledIds() {
 }
 
 async function tapNotification(target) {
-	await act(async () => context.notifications.emitTap(target));
+	await act(async () => context.notifications.emitTap({ target, weekId: '2027-W01' }));
 	await flushUpdates();
 }
 
 describe('the notification schedule', () => {
+	it('is not replaced while the settings are unreadable', async () => {
+		await context.keyValueStorage.setItem('persist:settings', '{"reminderDay":');
+		const replaceSchedule = jest.spyOn(context.notifications, 'replaceSchedule');
+
+		await renderApp(context);
+
+		expect(replaceSchedule).not.toHaveBeenCalled();
+	});
+
 	it('contains twelve reminders and twelve reports after launch', async () => {
 		await renderApp(context);
 
@@ -175,6 +184,15 @@ describe('a tap on a notification', () => {
 		expect(screen).toHavePathname('/check-in');
 	});
 
+	it('opens the late check-in from a reminder of the week before', async () => {
+		context.clock.advanceDays(3);
+		await renderApp(context);
+
+		await tapNotification('check_in');
+
+		expect(screen.getByRole('heading', { name: 'Jan 4 – 10' })).toBeOnTheScreen();
+	});
+
 	it('keeps the choices of an open check-in', async () => {
 		await renderApp(context, { url: '/check-in' });
 		await pressChoices(['Work: Good']);
@@ -202,7 +220,7 @@ describe('a tap on a notification', () => {
 	])('opens %s from a cold start', async (target, pathname) => {
 		await connectHealthSource(context);
 		context.clock.advanceDays(3);
-		context.notifications.emitTap(target);
+		context.notifications.emitTap({ target, weekId: '2027-W01' });
 
 		await renderApp(context);
 

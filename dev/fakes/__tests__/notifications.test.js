@@ -14,12 +14,12 @@ describe('createFakeNotifications', () => {
 	it('delivers an earlier tap to the first subscription only', () => {
 		const notifications = createFakeNotifications();
 		const listener = jest.fn();
-		notifications.emitTap('report');
+		notifications.emitTap({ target: 'report', weekId: '2026-W53' });
 
 		const unsubscribe = notifications.subscribeToTaps(listener);
 		unsubscribe();
 		notifications.subscribeToTaps(listener);
 
-		expect(listener.mock.calls).toEqual([['report']]);
+		expect(listener.mock.calls).toEqual([[{ target: 'report', weekId: '2026-W53' }]]);
 	});
 });
