@@ -52,6 +52,7 @@ module.exports = defineConfig([
 		settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
 		rules: {
 			eqeqeq: 'error',
+			'import/named': 'error',
 			'no-nested-ternary': 'error',
 			'prefer-const': 'error',
 		},

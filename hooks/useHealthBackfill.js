@@ -2,7 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { useConnectHealthSourceMutation } from '@/store/healthApi';
+import { requestHealthConnection } from '@/store/healthThunks';
 import { completeOnboarding } from '@/store/onboardingSlice';
 import { useLazyGetLatestVersionQuery } from '@/store/reportsApi';
 
@@ -16,7 +16,6 @@ import { useLazyGetLatestVersionQuery } from '@/store/reportsApi';
 export function useHealthBackfill() {
 	const dispatch = useDispatch();
 	const navigation = useNavigation();
-	const [connectHealthSource] = useConnectHealthSourceMutation();
 	const [getLatestVersion] = useLazyGetLatestVersionQuery();
 	const [status, setStatus] = useState('idle');
 	const [progress, setProgress] = useState(0);
@@ -38,7 +37,7 @@ export function useHealthBackfill() {
 	async function startBackfill() {
 		setProgress(0);
 		setStatus('reading');
-		const { data: readStatus, error } = await connectHealthSource({ onProgress: setProgress });
+		const { data: readStatus, error } = await dispatch(requestHealthConnection(setProgress));
 		if (readStatus === 'has_data') {
 			await openLatestReport();
 		} else {

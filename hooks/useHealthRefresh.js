@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { showErrorToast } from '@/components/ui/toast';
-import { syncInBackground } from '@/store/lifecycleThunks';
+import { requestHealthSync } from '@/store/healthThunks';
 
 const READ_FAILURE_MESSAGES = {
 	failed: 'Health data could not be read',
@@ -17,7 +17,7 @@ export function useHealthRefresh() {
 
 	async function refreshHealthData() {
 		setIsRefreshing(true);
-		const { data: readStatus, error } = await dispatch(syncInBackground());
+		const { data: readStatus, error } = await dispatch(requestHealthSync());
 		setIsRefreshing(false);
 		if (error) {
 			showErrorToast('Your versions could not be refreshed');

@@ -1,33 +1,30 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { showSuccessToast } from '@/components/ui/toast';
 import { useIsPaid } from '@/hooks/useIsPaid';
-import { usePurchasePlanMutation, useRestorePurchasesMutation } from '@/store/billingApi';
+import { selectPendingRequest } from '@/store/billingRequestSlice';
+import { requestPurchase, requestRestore } from '@/store/entitlementThunks';
 
 /**
  * Runs one purchase or restore at a time. `noticeCode` is the error code of the latest request,
  * `no_subscription` when the store answered without one, or null.
  */
 export function useStoreRequests() {
-	// Fixed cache keys keep a request pending for a screen that is closed and opened again.
-	const [triggerPurchase, purchase] = usePurchasePlanMutation({ fixedCacheKey: 'purchase' });
-	const [triggerRestore, restore] = useRestorePurchasesMutation({ fixedCacheKey: 'restore' });
+	const dispatch = useDispatch();
+	const pendingRequest = useSelector(selectPendingRequest);
 	const [noticeCode, setNoticeCode] = useState(null);
 	// A purchase on another screen makes this notice untrue.
 	const isNoticeStale = useIsPaid() && noticeCode === 'no_subscription';
-	// A second tap can arrive before the render that disables the button.
-	const isPendingRef = useRef(false);
 
-	async function runRequest(triggerRequest, successMessage) {
-		if (isPendingRef.current) return;
-		isPendingRef.current = true;
+	async function runRequest(thunk, successMessage) {
 		setNoticeCode(null);
-		const { data: entitlement, error } = await triggerRequest();
-		isPendingRef.current = false;
+		const result = await dispatch(thunk);
+		if (result === null) return;
 
-		if (error) {
-			setNoticeCode(error.code);
-		} else if (entitlement.isPaid) {
+		if (result.error) {
+			setNoticeCode(result.error.code);
+		} else if (result.data.isPaid) {
 			showSuccessToast(successMessage);
 		} else {
 			setNoticeCode('no_subscription');
@@ -35,10 +32,10 @@ export function useStoreRequests() {
 	}
 
 	return {
-		purchasePlan: (plan) => runRequest(() => triggerPurchase(plan), 'Weekdiff Plus is active'),
-		restorePurchases: () => runRequest(triggerRestore, 'Weekdiff Plus is restored'),
-		isPurchasing: purchase.isLoading,
-		isRestoring: restore.isLoading,
+		purchasePlan: (plan) => runRequest(requestPurchase(plan), 'Weekdiff Plus is active'),
+		restorePurchases: () => runRequest(requestRestore(), 'Weekdiff Plus is restored'),
+		isPurchasing: pendingRequest === 'purchase',
+		isRestoring: pendingRequest === 'restore',
 		noticeCode: isNoticeStale ? null : noticeCode,
 		clearNotice: () => setNoticeCode(null),
 	};

@@ -51,8 +51,8 @@ export function createPagedQuery(service) {
 }
 
 /**
- * Creates a thunk that calls a service and resolves to `{ data }` or `{ error }`. Background work
- * is not a mutation, because RTK Query defers every tag invalidation while one is pending.
+ * Creates a thunk that calls a service and resolves to `{ data }` or `{ error }`. Work that can
+ * outlast a screen is not a mutation: RTK Query defers every tag invalidation while one is pending.
  */
 export function createServiceThunk(service, argument) {
 	return (dispatch, getState, extra) => createServiceQuery(service)(argument, { extra, getState });

@@ -5,6 +5,7 @@ import { entitlementSchema, onboardingSchema } from '@/schemas/persistedState';
 import { settingsSchema } from '@/schemas/settings';
 import { createServiceContext } from '@/services/serviceContext';
 import { api } from '@/store/api';
+import { billingRequestSlice } from '@/store/billingRequestSlice';
 import { entitlementSlice } from '@/store/entitlementSlice';
 import { onboardingSlice } from '@/store/onboardingSlice';
 import { persistenceSlice } from '@/store/persistenceSlice';
@@ -44,6 +45,7 @@ export function createAppStore(dependencies) {
 			onboarding: onboarding.reducer,
 			entitlement: entitlement.reducer,
 			persistence: persistenceSlice.reducer,
+			billingRequest: billingRequestSlice.reducer,
 		},
 		middleware: (getDefaultMiddleware) =>
 			getDefaultMiddleware({

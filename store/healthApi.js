@@ -1,5 +1,4 @@
 import { getHealthSourceDetails, getHealthSourceStatus } from '@/services/sourceStatus';
-import { connectHealthSource } from '@/services/sync/syncHealthData';
 import { api, createServiceQuery } from '@/store/api';
 
 const healthApi = api.injectEndpoints({
@@ -12,15 +11,7 @@ const healthApi = api.injectEndpoints({
 			queryFn: createServiceQuery(getHealthSourceDetails),
 			providesTags: ['History', 'SourceStatus'],
 		}),
-		connectHealthSource: build.mutation({
-			queryFn: createServiceQuery(connectHealthSource),
-			invalidatesTags: ['History', 'SourceStatus'],
-		}),
 	}),
 });
 
-export const {
-	useGetHealthSourceStatusQuery,
-	useGetHealthSourceDetailsQuery,
-	useConnectHealthSourceMutation,
-} = healthApi;
+export const { useGetHealthSourceStatusQuery, useGetHealthSourceDetailsQuery } = healthApi;

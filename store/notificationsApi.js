@@ -1,9 +1,10 @@
 import {
 	getNotificationPermission,
 	openNotificationSettings,
+	reconcileNotifications,
 	requestNotificationPermission,
 } from '@/services/notifications';
-import { api, createServiceQuery } from '@/store/api';
+import { api, createServiceQuery, createServiceThunk } from '@/store/api';
 
 const notificationsApi = api.injectEndpoints({
 	endpoints: (build) => ({
@@ -26,3 +27,7 @@ export const {
 	useRequestNotificationPermissionMutation,
 	useOpenNotificationSettingsMutation,
 } = notificationsApi;
+
+export function requestReconciliation(scheduleOptions) {
+	return createServiceThunk(reconcileNotifications, scheduleOptions);
+}

@@ -3,8 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useGetCheckInQuery } from '@/store/checkInApi';
-import { reconcileInBackground } from '@/store/lifecycleThunks';
-import { useGetNotificationPermissionQuery } from '@/store/notificationsApi';
+import { requestReconciliation, useGetNotificationPermissionQuery } from '@/store/notificationsApi';
 import { selectIsOnboarded } from '@/store/onboardingSlice';
 import { selectSettingsFault } from '@/store/persistenceSlice';
 import { selectSettings } from '@/store/settingsSlice';
@@ -33,7 +32,7 @@ export default function NotificationScheduler() {
 	const answeredWeekId = getAnsweredWeekId(checkInQuery.data);
 
 	const reconcileSchedule = useCallback(() => {
-		if (!isInputUnknown) dispatch(reconcileInBackground({ isEnabled, settings, answeredWeekId }));
+		if (!isInputUnknown) dispatch(requestReconciliation({ isEnabled, settings, answeredWeekId }));
 	}, [dispatch, isInputUnknown, isEnabled, settings, answeredWeekId]);
 
 	useForegroundEffect(refetchPermission);

@@ -199,3 +199,19 @@ describe('Paywall restore', () => {
 		expect(screen).toHavePathname(NEXT_PATH);
 	});
 });
+
+describe('a purchase that stays pending', () => {
+	it('does not delay the updates of other screens', async () => {
+		await renderPaywall();
+		suspendCalls(context.billing, 'purchasePlan');
+		await pressButton('Purchase');
+		await pressButton('Close');
+
+		await pressButton('Not now');
+		await pressButton(/How is this week going/);
+		await selectOption('Work: Good');
+		await pressButton('Save');
+
+		expect(screen.getByText(/1 of 4 answered/)).toBeOnTheScreen();
+	});
+});

@@ -1,0 +1,18 @@
+import { connectHealthSource, syncHealthData } from '@/services/sync/syncHealthData';
+import { api, createServiceThunk } from '@/store/api';
+
+function createHealthThunk(service, argument) {
+	return async (dispatch) => {
+		const result = await dispatch(createServiceThunk(service, argument));
+		if (!result.error) dispatch(api.util.invalidateTags(['History', 'SourceStatus']));
+		return result;
+	};
+}
+
+export function requestHealthSync() {
+	return createHealthThunk(syncHealthData);
+}
+
+export function requestHealthConnection(onProgress) {
+	return createHealthThunk(connectHealthSource, { onProgress });
+}
