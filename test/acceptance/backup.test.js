@@ -105,6 +105,24 @@ describe('restoring', () => {
 		expect(screen.getByRole('button', { name: /Appearance/ })).toHaveTextContent(/Dark/);
 	});
 
+	it('resumes notifications on a new phone', async () => {
+		const context = createTestContext();
+		await renderApp(context);
+
+		await restoreFromWelcome(context, backupText);
+
+		expect(context.notifications.getSchedule()).toHaveLength(24);
+	});
+
+	it('reads the weeks since the backup on a connected phone', async () => {
+		const context = await renderSeededApp('/restore');
+		context.clock.advanceDays(14);
+
+		await restoreBackupFile(context, backupText);
+
+		expect((await listStoredVersions(context)).at(-1).values.steps).toBeGreaterThan(0);
+	});
+
 	it('erases nothing when an empty health store is connected afterwards', async () => {
 		const context = createTestContext();
 		await renderApp(context);
