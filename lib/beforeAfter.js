@@ -1,5 +1,6 @@
 import { mean } from 'simple-statistics';
 
+import { omitNulls } from '@/lib/arrays';
 import { selectComparableValues } from '@/lib/history';
 import { formatSubjectValue } from '@/lib/subjectFormats';
 import { listWeekIds, offsetWeekId } from '@/lib/weeks';
@@ -19,14 +20,6 @@ export const MIN_PERIOD_VALUE_COUNT = 2;
  * @property {Period} after
  * @property {boolean} isComparable - Whether both periods have a mean.
  */
-
-/**
- * @param {Array<number|null>} values
- * @returns {number[]}
- */
-export function omitNulls(values) {
-	return values.filter((value) => value !== null);
-}
 
 /**
  * @param {string} pivotWeekId - The first week of the after-period.

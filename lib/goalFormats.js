@@ -1,8 +1,7 @@
 import { SUBJECTS } from '@/constants/subjects';
-import { omitNulls } from '@/lib/beforeAfter';
-import { isArea } from '@/lib/history';
+import { omitNulls } from '@/lib/arrays';
+import { formatRequiredWeeks } from '@/lib/requiredWeeks';
 import { formatSubjectValue } from '@/lib/subjectFormats';
-import { formatCount } from '@/lib/textFormats';
 
 const GOAL_TITLES = {
 	sleep_minutes: { up: 'Sleep more', down: 'Sleep less', hold: 'Hold my sleep' },
@@ -55,10 +54,7 @@ export function formatPeriodMean(subject, { mean, values }) {
  * @returns {string|null}
  */
 export function explainGoalStatus({ subject, status, before, after, requiredWeekCount }) {
-	if (status === 'unknown') {
-		const source = isArea(subject) ? 'check-in answers' : 'health data';
-		return `Needs ${formatCount(requiredWeekCount, 'more week')} of ${source}.`;
-	}
+	if (status === 'unknown') return formatRequiredWeeks(subject, requiredWeekCount);
 	const afterText = formatSubjectValue(subject, after.mean);
 	if (status === 'steady' || afterText !== formatSubjectValue(subject, before.mean)) return null;
 	const comparative = after.mean > before.mean ? 'higher' : 'lower';

@@ -1,9 +1,8 @@
 import { splitIntoPeriods } from '@/lib/beforeAfter';
+import { countRequiredWeeks } from '@/lib/requiredWeeks';
 import { meetsThreshold } from '@/lib/thresholds';
 
 const MIN_MOVE_RATIO = 0.05;
-// Stands for a future week with data; only its presence matters.
-const FUTURE_VALUE = 1;
 
 /**
  * @typedef {import('./beforeAfter').BeforeAfter & {
@@ -24,19 +23,13 @@ function classifyMove(beforeMean, afterMean) {
 
 function classifyStatus(direction, { before, after, isComparable }) {
 	if (!isComparable) return 'unknown';
+	if (direction === 'hold') {
+		const tolerance = MIN_MOVE_RATIO * before.mean;
+		return meetsThreshold(tolerance, Math.abs(after.mean - before.mean)) ? 'steady' : 'away';
+	}
 	const move = classifyMove(before.mean, after.mean);
 	if (move === null) return 'steady';
 	return move === direction ? 'closer' : 'away';
-}
-
-function countRequiredWeeks({ before, after }) {
-	let values = [...before.values, ...after.values];
-	let weekCount = 0;
-	while (!splitIntoPeriods(values).isComparable) {
-		values = [...values.slice(1), FUTURE_VALUE];
-		weekCount += 1;
-	}
-	return weekCount;
 }
 
 /**
@@ -45,9 +38,11 @@ function countRequiredWeeks({ before, after }) {
  * @returns {GoalProgress}
  */
 export function computeGoalProgress(direction, beforeAfter) {
+	const values = [...beforeAfter.before.values, ...beforeAfter.after.values];
+	const isSufficient = (windowValues) => splitIntoPeriods(windowValues).isComparable;
 	return {
 		...beforeAfter,
 		status: classifyStatus(direction, beforeAfter),
-		requiredWeekCount: countRequiredWeeks(beforeAfter),
+		requiredWeekCount: countRequiredWeeks(values, values.length, isSufficient),
 	};
 }

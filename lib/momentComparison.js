@@ -1,11 +1,11 @@
 import { medianAbsoluteDeviation } from 'simple-statistics';
 
 import { SUBJECT_IDS } from '@/constants/subjects';
+import { omitNulls } from '@/lib/arrays';
 import {
 	computeBeforeAfter,
 	listPeriodWeekIds,
 	MIN_PERIOD_VALUE_COUNT,
-	omitNulls,
 	PERIOD_WEEK_COUNT,
 } from '@/lib/beforeAfter';
 import { classifyAreaChange } from '@/lib/classification/areaChange';
@@ -21,6 +21,7 @@ import { getWeekDateRange } from '@/lib/weeks';
  * @property {'waiting'|'partial'|'complete'} state - Whether none, some or all of the weeks of the
  *   after-period are closed.
  * @property {number} afterWeekCount - Closed weeks of the after-period.
+ * @property {boolean} isBeforePeriodInsufficient - Whether it has ended without any mean.
  * @property {MomentFinding[]} findings - One per subject, in subject order.
  */
 
@@ -50,7 +51,10 @@ export function compareAroundMoment(history, closedWeekIds) {
 		const beforeAfter = computeBeforeAfter(history, subject, closedWeekIds);
 		return { ...beforeAfter, ...classifyMeans(beforeAfter) };
 	});
-	return { state: getState(afterWeekCount), afterWeekCount, findings };
+	const isBeforePeriodInsufficient =
+		closedWeekIds.length >= PERIOD_WEEK_COUNT &&
+		findings.every(({ before }) => before.mean === null);
+	return { state: getState(afterWeekCount), afterWeekCount, isBeforePeriodInsufficient, findings };
 }
 
 /**

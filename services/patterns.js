@@ -5,6 +5,7 @@ import { omitNulls } from '@/lib/arrays';
 import { selectComparableValues } from '@/lib/history';
 import { findSufficientRangeId, PATTERN_RANGES } from '@/lib/patterns/ranges';
 import { computeTrend } from '@/lib/patterns/trend';
+import { countRequiredWeeks } from '@/lib/requiredWeeks';
 import {
 	getWeekDateRange,
 	getWeekIdOfDate,
@@ -18,7 +19,7 @@ import { requirePaidTier } from '@/services/paidTier';
 // Bounds the search for a longer range. It exceeds 12 because lower bounds are read but skipped.
 const PRIOR_RECORD_LIMIT = 52;
 
-async function createPattern(connection, { subject, records, weekIds }) {
+async function createPattern(connection, { subject, records, weekIds, rangeId }) {
 	const { values, sleepBasis } = selectComparableValues(records, weekIds);
 	const valueCount = omitNulls(values).length;
 	const pattern = { subject, sleepBasis, values, valueCount, trend: computeTrend(values) };
@@ -29,12 +30,18 @@ async function createPattern(connection, { subject, records, weekIds }) {
 		limit: PRIOR_RECORD_LIMIT,
 	});
 	const sufficientRangeId = findSufficientRangeId([...priorRecords, ...records], weekIds.at(-1));
-	return { ...pattern, sufficientRangeId };
+	const requiredWeekCount = countRequiredWeeks(
+		values,
+		PATTERN_RANGES[rangeId].weekCount,
+		(windowValues) => computeTrend(windowValues) !== null,
+	);
+	return { ...pattern, sufficientRangeId, requiredWeekCount };
 }
 
 /**
  * Returns the patterns of a range of closed weeks, those with a trend first, and its moments.
- * A pattern without a trend has `sufficientRangeId`. Returns null until a version has closed.
+ * A pattern without a trend has `sufficientRangeId` and `requiredWeekCount`. Returns null until
+ * a version has closed.
  */
 export async function getPatterns(context, rangeId) {
 	requirePaidTier(context, 'patterns');
@@ -52,7 +59,7 @@ export async function getPatterns(context, rangeId) {
 		const patterns = [];
 		for (const subject of SUBJECT_IDS) {
 			patterns.push(
-				await createPattern(connection, { subject, records: history[subject], weekIds }),
+				await createPattern(connection, { subject, records: history[subject], weekIds, rangeId }),
 			);
 		}
 		return {

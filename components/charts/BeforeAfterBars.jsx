@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Bar from '@/components/charts/Bar';
 import { SUBJECTS } from '@/constants/subjects';
 import { useTheme } from '@/hooks/useTheme';
-import { omitNulls } from '@/lib/beforeAfter';
+import { omitNulls } from '@/lib/arrays';
 
 const CHART_HEIGHT = 44;
 

@@ -35,8 +35,10 @@ function MomentHeading({ moment }) {
 
 function ComparisonResult({ comparison, firstComparisonDate }) {
 	const { formatDate } = useDateFormats();
-	const { state, afterWeekCount, findings } = comparison;
-	const arrivalMessage = `The first comparison arrives on ${formatDate(firstComparisonDate)}, after this moment’s week and the next have ended.`;
+	const { state, afterWeekCount, isBeforePeriodInsufficient, findings } = comparison;
+	const message = isBeforePeriodInsufficient
+		? 'The 4 weeks before this moment have too little data for a comparison.'
+		: `The first comparison arrives on ${formatDate(firstComparisonDate)}, after this moment’s week and the next have ended.`;
 
 	if (state === 'waiting') {
 		return (
@@ -44,7 +46,7 @@ function ComparisonResult({ comparison, firstComparisonDate }) {
 				<EmptyState
 					icon="hourglass-outline"
 					title="Waiting for data"
-					message={arrivalMessage}
+					message={message}
 					className="py-7"
 				/>
 			</Card>
@@ -53,7 +55,7 @@ function ComparisonResult({ comparison, firstComparisonDate }) {
 	return (
 		<>
 			{afterWeekCount < MIN_PERIOD_VALUE_COUNT && (
-				<Banner icon="hourglass-outline" message={arrivalMessage} />
+				<Banner icon="hourglass-outline" message={message} />
 			)}
 			<MomentFindings findings={findings} />
 		</>

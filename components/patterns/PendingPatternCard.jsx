@@ -5,10 +5,9 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/hooks/useTheme';
-import { isArea } from '@/lib/history';
 import { PATTERN_RANGES } from '@/lib/patterns/ranges';
 import { MIN_PATTERN_WEEK_COUNT } from '@/lib/patterns/trend';
-import { formatCount } from '@/lib/textFormats';
+import { formatRequiredWeeks } from '@/lib/requiredWeeks';
 
 function WeekSegments({ subject, valueCount }) {
 	const { colors, getSubjectColors } = useTheme();
@@ -28,8 +27,7 @@ function WeekSegments({ subject, valueCount }) {
 }
 
 export default function PendingPatternCard({ pattern, onSelectRange }) {
-	const { subject, sleepBasis, valueCount, sufficientRangeId } = pattern;
-	const neededWeeks = formatCount(MIN_PATTERN_WEEK_COUNT - valueCount, 'more week');
+	const { subject, sleepBasis, valueCount, sufficientRangeId, requiredWeekCount } = pattern;
 
 	return (
 		<Card variant="missing" testID={`pattern-${subject}`} className="gap-2.5">
@@ -42,7 +40,7 @@ export default function PendingPatternCard({ pattern, onSelectRange }) {
 			</SubjectRow>
 			<WeekSegments subject={subject} valueCount={valueCount} />
 			<Text variant="secondary">
-				Needs {neededWeeks} of {isArea(subject) ? 'answers' : 'data'}.
+				{formatRequiredWeeks(subject, requiredWeekCount)}
 				{sufficientRangeId && ' A longer range already has enough.'}
 			</Text>
 			{sufficientRangeId && (

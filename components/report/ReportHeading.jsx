@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { useVersionDates } from '@/hooks/useVersionDates';
+import { formatComparisonLabel } from '@/lib/findings/comparisonLabel';
 
 function getRemark({ status, hasData, versionNumber }) {
 	if (status === 'open') return 'This week is still open. Its full report arrives on Monday.';
@@ -14,15 +15,14 @@ function getRemark({ status, hasData, versionNumber }) {
 
 export default function ReportHeading({ report }) {
 	const dates = useVersionDates(report);
-	const { versionNumber, status, summary } = report;
-	const relation = versionNumber === 1 ? 'first version' : `compared with v${versionNumber - 1}`;
+	const { status, summary } = report;
 	const remark = getRemark(report);
 
 	return (
 		<View className="gap-1.5">
 			<View className="flex-row flex-wrap items-center justify-between gap-2">
 				<Text variant="secondary" className="shrink">
-					{dates} · {relation}
+					{dates} · {formatComparisonLabel(report)}
 				</Text>
 				{status === 'open' && <Badge icon="time-outline" label="In progress" />}
 			</View>

@@ -52,3 +52,9 @@ for (const [name, storageMode, expectedText] of [
 		await page.getByText(expectedText).waitFor();
 	});
 }
+
+defineScreenshot('restore-done', RESTORE, async (page) => {
+	await openConfirmation(page);
+	await page.getByRole('button', { name: 'Replace and restore' }).tap();
+	await page.getByRole('button', { name: /^Version 12,/ }).waitFor();
+});

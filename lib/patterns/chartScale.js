@@ -1,6 +1,7 @@
 import { minutesInHour } from 'date-fns/constants';
 
 import { SUBJECTS } from '@/constants/subjects';
+import { omitNulls } from '@/lib/arrays';
 import { isArea } from '@/lib/history';
 import { formatSubjectValue } from '@/lib/subjectFormats';
 import { formatInteger } from '@/lib/textFormats';
@@ -31,7 +32,7 @@ export function computeValueAxis({ subject, values, trend }) {
 	}
 
 	const coveredValues = [
-		...values.filter((value) => value !== null),
+		...omitNulls(values),
 		trend.start.value,
 		trend.end.value,
 		trend.meanValue * (1 - MIN_AXIS_MARGIN_RATIO),

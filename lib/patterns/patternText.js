@@ -1,4 +1,5 @@
 import { SUBJECTS } from '@/constants/subjects';
+import { omitNulls } from '@/lib/arrays';
 import { isArea } from '@/lib/history';
 import { formatSubjectValue } from '@/lib/subjectFormats';
 import { formatCount, formatLongDuration } from '@/lib/textFormats';
@@ -15,10 +16,6 @@ const MAX_STEADY_DEVIATION_RATIO = 0.1;
 
 // Below these, an amount would be shown as 0.
 const MIN_SHOWN_AMOUNTS = { minute: 0.5, step: 0.5, workout: 0.05 };
-
-function listRecordedValues(values) {
-	return values.filter((value) => value !== null);
-}
 
 function formatAmount(unit, amount, noun = unit) {
 	if (unit === 'minute') return formatLongDuration(amount);
@@ -38,7 +35,7 @@ function describeFlatMetric({ subject, values, trend: { meanValue } }) {
 		subject === 'sleep_minutes'
 			? formatSubjectValue(subject, meanValue)
 			: formatAmount(unit, meanValue);
-	const isSteady = listRecordedValues(values).every(
+	const isSteady = omitNulls(values).every(
 		(value) => Math.abs(value - meanValue) <= meanValue * MAX_STEADY_DEVIATION_RATIO,
 	);
 	return isSteady
@@ -72,7 +69,7 @@ function quoteAnswer(area, value) {
 function describeArea({ subject, values, trend }) {
 	const meanAnswer = quoteAnswer(subject, trend.meanValue);
 	if (trend.direction === 'flat') {
-		const isConstant = new Set(listRecordedValues(values)).size === 1;
+		const isConstant = new Set(omitNulls(values)).size === 1;
 		return isConstant ? `${meanAnswer} in every answer.` : `Up and down around ${meanAnswer}.`;
 	}
 	const startAnswer = quoteAnswer(subject, trend.start.value);
@@ -101,7 +98,7 @@ export function describePattern(pattern) {
  * @returns {string} What the chart shows, for a screen reader.
  */
 export function describePatternChart({ subject, values, trend }, moments) {
-	const recordedValues = listRecordedValues(values);
+	const recordedValues = omitNulls(values);
 	const gapCount = values.length - recordedValues.length;
 	const [lowest, highest, latest] = [
 		Math.min(...recordedValues),

@@ -3,7 +3,9 @@ import { screen, within } from 'expo-router/testing-library';
 import { MOMENT_TITLE, renderMoments } from '@/test/acceptance/momentFixtures';
 import { enterForeground } from '@/test/appState';
 import { getCard, swipeCard } from '@/test/cardActions';
+import { createOnboardedContext } from '@/test/createOnboardedContext';
 import { enterText, openTab, pressButton, selectOption } from '@/test/interactions';
+import { renderApp } from '@/test/renderApp';
 
 async function addMomentInDecember(dateLabel) {
 	await pressButton('Add a moment');
@@ -46,6 +48,17 @@ describe('moment detail', () => {
 		await pressButton(MOMENT_TITLE);
 
 		expect(getFinding('work').getByText('Not enough data')).toBeOnTheScreen();
+	});
+
+	it('promises no comparison without data before the moment', async () => {
+		await renderApp(
+			await createOnboardedContext({ moments: [{ title: 'Moved', weekOffset: 0, dayIndex: 0 }] }),
+			{ url: '/moments' },
+		);
+
+		await pressButton(/Moved/);
+
+		expect(screen.getByText(/too little data for a comparison/)).toBeOnTheScreen();
 	});
 
 	it.each([

@@ -131,7 +131,9 @@ describe('Patterns on the paid tier', () => {
 	it('says how many more weeks a pattern needs', async () => {
 		await renderPatterns({ weeks: createRisingWeeks(11) });
 
-		expect(getPatternCard('steps').getByText('Needs 1 more week of data.')).toBeOnTheScreen();
+		expect(
+			getPatternCard('steps').getByText('Needs 1 more week of health data.'),
+		).toBeOnTheScreen();
 	});
 
 	it('offers a longer range that has enough weeks', async () => {

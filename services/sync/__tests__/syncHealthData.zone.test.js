@@ -51,12 +51,21 @@ describe('syncHealthData', () => {
 		expect(items).toMatchObject([{ subject: 'workout_count', kind: 'missing' }]);
 	});
 
-	it.each(['lapsed', 'empty'])('marks the source lapsed when it is %p', async (mode) => {
-		const context = await createConnectedContext([WEEK]);
-		context.healthSource.setMode(mode);
+	it('stays connected through weeks without data while earlier workouts read back', async () => {
+		const context = await createConnectedContext([{ workouts: [30] }, {}, {}]);
 		await syncHealthData(context);
-		expect(await getHealthSourceStatus(context)).toMatchObject({ state: 'lapsed' });
+		expect(await getHealthSourceStatus(context)).toMatchObject({ state: 'connected' });
 	});
+
+	it.each(['lapsed', 'empty', 'unavailable', 'update_required'])(
+		'marks the source lapsed when it is %p',
+		async (mode) => {
+			const context = await createConnectedContext([WEEK]);
+			context.healthSource.setMode(mode);
+			await syncHealthData(context);
+			expect(await getHealthSourceStatus(context)).toMatchObject({ state: 'lapsed' });
+		},
+	);
 
 	it('clears only the weeks since the last success in a lapse', async () => {
 		const context = await createConnectedContext(Array(4).fill(WEEK), 2);
