@@ -83,7 +83,12 @@ function removeDuplicateWorkouts(workouts) {
 
 function parseWorkouts(samples) {
 	const validSamples = samples.filter(({ minutes }) => Number.isFinite(minutes) && minutes >= 0);
-	return groupOverlappingWorkouts(parseIntervals(validSamples)).flatMap(removeDuplicateWorkouts);
+	const workouts = parseIntervals(validSamples).map(({ start, end, sample }) => ({
+		start,
+		end,
+		minutes: sample.minutes,
+	}));
+	return groupOverlappingWorkouts(workouts).flatMap(removeDuplicateWorkouts);
 }
 
 /**

@@ -10,16 +10,12 @@ import { millisecondsInMinute } from 'date-fns/constants';
  * Drops a sample with an unparsable timestamp, or an `end` that is not after its `start`.
  *
  * @param {Array<{start: string, end: string}>} samples - In ECMAScript's date-time format, which
- *   is local time without an offset. Other properties are retained.
- * @returns {Interval[]} Sorted by `start`, then by `end`.
+ *   is local time without an offset.
+ * @returns {Array<Interval & {sample: object}>} Sorted by `start`, then by `end`.
  */
 export function parseIntervals(samples) {
 	return samples
-		.map((sample) => ({
-			...sample,
-			start: Date.parse(sample.start),
-			end: Date.parse(sample.end),
-		}))
+		.map((sample) => ({ start: Date.parse(sample.start), end: Date.parse(sample.end), sample }))
 		.filter(({ start, end }) => end > start)
 		.sort((first, second) => first.start - second.start || first.end - second.end);
 }
