@@ -8,7 +8,7 @@ import {
 import { getSourceStatus, updateSourceStatus } from '@/db/sourceStatus';
 import { getWeekBounds } from '@/db/weeks';
 import { reconcileSamples } from '@/lib/sampleReconciliation';
-import { getLocalDate } from '@/lib/weeks';
+import { getLocalDate, offsetWeekId } from '@/lib/weeks';
 
 async function hasStepsOrSleepBefore(connection, weekId) {
 	return (
@@ -48,8 +48,12 @@ async function storeDisconnection(connection) {
 		lastSuccessWeekId !== null || (await findFirstWeekIdWithValue(connection)) !== null;
 	await updateSourceStatus(connection, { state: hadData ? 'lapsed' : 'denied' });
 	if (lastSuccessWeekId === null || status.state === 'lapsed') return null;
-	await deleteSamplesFrom(connection, lastSuccessWeekId);
-	return lastSuccessWeekId;
+
+	// No later read could bring back the days that a backup contributed.
+	const isRestoredWeek = lastSuccessWeekId === status.restoredWeekId;
+	const fromWeekId = isRestoredWeek ? offsetWeekId(lastSuccessWeekId, 1) : lastSuccessWeekId;
+	await deleteSamplesFrom(connection, fromWeekId);
+	return fromWeekId;
 }
 
 /**

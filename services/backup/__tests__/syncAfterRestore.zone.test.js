@@ -43,6 +43,20 @@ describe('synchronization after a restore', () => {
 		]);
 	});
 
+	it('keeps the restored days through a lapse in the week of the backup', async () => {
+		const newHistory = createHealthHistory(
+			[{ steps: [null, null, null, null, 150] }],
+			BACKUP_WEEK_ID,
+		);
+		const context = await moveToNewPhone({ oldWeeks: [WEEK], newHistory });
+		context.healthSource.setMode('lapsed');
+		context.clock.advanceDays(3);
+
+		await syncHealthData(context);
+
+		expect(await listValues(context, 'steps')).toEqual([8000]);
+	});
+
 	it('does not count restored time in bed as time asleep', async () => {
 		const newHistory = createHealthHistory([{ sleep: [null, null, 400] }], BACKUP_WEEK_ID);
 		const context = await moveToNewPhone({
