@@ -9,7 +9,7 @@ import { billingRequestSlice } from '@/store/billingRequestSlice';
 import { entitlementSlice } from '@/store/entitlementSlice';
 import { onboardingSlice } from '@/store/onboardingSlice';
 import { persistenceSlice } from '@/store/persistenceSlice';
-import { settingsSlice } from '@/store/settingsSlice';
+import { settingsSlice, updateSettings } from '@/store/settingsSlice';
 import { createSliceStorage } from '@/store/sliceStorage';
 
 /** The storage engine has its own serialization and timeout. */
@@ -29,7 +29,10 @@ export function createAppStore(dependencies) {
 		};
 	}
 
-	const settings = persistSlice(settingsSlice, { schema: settingsSchema });
+	const settings = persistSlice(settingsSlice, {
+		schema: settingsSchema,
+		createUpdateAction: updateSettings,
+	});
 	const onboarding = persistSlice(onboardingSlice, { schema: onboardingSchema });
 	const entitlement = persistSlice(entitlementSlice, { schema: entitlementSchema, isCache: true });
 

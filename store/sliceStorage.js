@@ -21,10 +21,19 @@ export const STORAGE_TIMEOUT_MS = 5000;
  * @param {object} options.schema - Names and validates the persisted fields.
  * @param {boolean} [options.isCache] - Whether the fields form one replaceable value, which is
  *   read and written whole.
+ * @param {(fields: object) => object} [options.createUpdateAction] - Creates the action that
+ *   applies stored fields which were unreadable on launch.
  * @param {object} options.keyValueStorage
  * @param {(action: object) => void} options.dispatch
  */
-export function createSliceStorage({ slice, schema, isCache = false, keyValueStorage, dispatch }) {
+export function createSliceStorage({
+	slice,
+	schema,
+	isCache = false,
+	createUpdateAction,
+	keyValueStorage,
+	dispatch,
+}) {
 	const enqueueTask = createTaskQueue();
 	let currentState = slice.getInitialState();
 	let unsavedFields = {};
@@ -42,11 +51,18 @@ export function createSliceStorage({ slice, schema, isCache = false, keyValueSto
 		return usableFields;
 	}
 
+	function applyRecoveredFields(storedFields) {
+		const fields = pickChangedFields(currentState, { ...currentState, ...storedFields }, schema);
+		if (createUpdateAction && Object.keys(fields).length > 0) dispatch(createUpdateAction(fields));
+	}
+
 	async function writeUnsavedFields(key) {
 		const baseFields = isCache ? currentState : (await readFields(key)).fields;
-		const text = JSON.stringify({ ...baseFields, ...unsavedFields });
+		const storedFields = { ...baseFields, ...unsavedFields };
+		const text = JSON.stringify(storedFields);
 		await awaitWithTimeout(keyValueStorage.setItem(key, text), STORAGE_TIMEOUT_MS);
 		unsavedFields = {};
+		applyRecoveredFields(storedFields);
 	}
 
 	async function saveState(key, state) {

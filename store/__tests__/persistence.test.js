@@ -5,7 +5,7 @@ import { selectSettingsFault } from '@/store/persistenceSlice';
 import { updateSettings } from '@/store/settingsSlice';
 import { STORAGE_TIMEOUT_MS } from '@/store/sliceStorage';
 import { createTestDependencies } from '@/test/createTestDependencies';
-import { rejectCalls, suspendCalls } from '@/test/faultInjection';
+import { rejectCalls, rejectNextCall, suspendCalls } from '@/test/faultInjection';
 
 const SETTINGS_KEY = 'persist:settings';
 const ENTITLEMENT_KEY = 'persist:entitlement';
@@ -192,5 +192,19 @@ describe.each([
 		await dispatchAndPersist(store, updateSettings({ reminderDay: 1 }));
 
 		expect(selectSettingsFault(store.getState())).toBeNull();
+	});
+});
+
+describe('settings that become readable after launch', () => {
+	it('replace the defaults in memory on the next change', async () => {
+		rejectNextCall(storage, 'getItem');
+		const { store } = createAppStore(dependencies);
+		await jest.runAllTimersAsync();
+		expect(selectSettingsFault(store.getState())).toBe('unreadable');
+
+		store.dispatch(updateSettings({ reportNotify: false }));
+		await jest.runAllTimersAsync();
+
+		expect(store.getState().settings).toMatchObject({ ...STORED_SETTINGS, reportNotify: false });
 	});
 });
