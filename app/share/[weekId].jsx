@@ -6,6 +6,7 @@ import ChangePicker from '@/components/share/ChangePicker';
 import SharePreview from '@/components/share/SharePreview';
 import ShareSkeleton from '@/components/share/ShareSkeleton';
 import TemplatePicker from '@/components/share/TemplatePicker';
+import TemplateSwipeArea from '@/components/share/TemplateSwipeArea';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { DEFAULT_TEMPLATE_ID, SHARE_TEMPLATES } from '@/constants/shareTemplates';
@@ -25,12 +26,14 @@ function CardEditor({ report, templateId, captureRef, isSharing, onSelectTemplat
 
 	return (
 		<>
-			<SharePreview
-				templateId={templateId}
-				content={content}
-				dates={dates}
-				captureRef={captureRef}
-			/>
+			<TemplateSwipeArea selectedId={templateId} disabled={isSharing} onSelect={onSelectTemplate}>
+				<SharePreview
+					templateId={templateId}
+					content={content}
+					dates={dates}
+					captureRef={captureRef}
+				/>
+			</TemplateSwipeArea>
 			<TemplatePicker
 				selectedId={templateId}
 				changes={content.changes}

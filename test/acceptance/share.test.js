@@ -1,5 +1,6 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { PixelRatio } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createOnboardedContext } from '@/test/createOnboardedContext';
 import { rejectNextCall } from '@/test/faultInjection';
@@ -34,6 +35,18 @@ describe('the card', () => {
 		expect(
 			screen.getByRole('img', { name: /^Dusk card. You walked 3,600 more/ }),
 		).toBeOnTheScreen();
+	});
+
+	it.each([
+		[-80, 'Paper'],
+		[80, 'Dusk'],
+	])('after a swipe of %d points from the first template, is %s', async (translationX, label) => {
+		await renderShare();
+
+		act(() => fireGestureHandler(getByGestureTestId('template-swipe'), [{ translationX }]));
+		await flushUpdates();
+
+		expect(screen.getByRole('img', { name: new RegExp(`^${label} card`) })).toBeOnTheScreen();
 	});
 
 	it('starts with the three largest changes', async () => {
