@@ -11,7 +11,7 @@ import { FeatureList } from '@/components/ui/feature-list';
 import { Sheet } from '@/components/ui/sheet';
 import { PAID_FEATURES } from '@/constants/plans';
 import { usePaywallExit } from '@/hooks/usePaywallExit';
-import { useStoreRequests } from '@/hooks/useStoreRequests';
+import { useBillingRequests } from '@/hooks/useBillingRequests';
 import { useGetProductsQuery } from '@/store/billingApi';
 
 // In a shorter window the plans come before the features, so that prices show without scrolling.
@@ -22,7 +22,7 @@ export default function PaywallScreen() {
 	const { height, fontScale } = useWindowDimensions();
 	const { data: products, error: productsError, isFetching, refetch } = useGetProductsQuery();
 	const { purchasePlan, restorePurchases, isPurchasing, isRestoring, noticeCode, clearNotice } =
-		useStoreRequests();
+		useBillingRequests();
 	const [chosenPlan, setChosenPlan] = useState(null);
 	usePaywallExit(next);
 

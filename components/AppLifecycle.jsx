@@ -1,4 +1,4 @@
-import { useBackgroundSync } from '@/hooks/useBackgroundSync';
+import { useHealthSync } from '@/hooks/useHealthSync';
 import { useEntitlementRefresh } from '@/hooks/useEntitlementRefresh';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
@@ -6,7 +6,7 @@ import { useWeekStartEffect } from '@/hooks/useWeekStartEffect';
 
 /** Runs the work that no screen starts. It is mounted only after onboarding. */
 export default function AppLifecycle() {
-	const runSync = useBackgroundSync();
+	const runSync = useHealthSync();
 
 	useForegroundEffect(runSync);
 	useWeekStartEffect(runSync);

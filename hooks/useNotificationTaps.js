@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useBackgroundSync } from '@/hooks/useBackgroundSync';
+import { useHealthSync } from '@/hooks/useHealthSync';
 import { useDependencies } from '@/hooks/useDependencies';
 import { getWeekId, getWeekOffset } from '@/lib/weeks';
 import { useLazyGetLatestVersionQuery } from '@/store/reportsApi';
@@ -13,7 +13,7 @@ function isUpToDate(version, now) {
 /** Opens the check-in or the latest report when a notification is tapped. */
 export function useNotificationTaps() {
 	const { notifications, clock } = useDependencies();
-	const runSync = useBackgroundSync();
+	const runSync = useHealthSync();
 	const [fetchLatestVersion] = useLazyGetLatestVersionQuery();
 
 	useEffect(() => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
-import { useBackgroundSync } from '@/hooks/useBackgroundSync';
+import { useHealthSync } from '@/hooks/useHealthSync';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useRestoreBackupMutation } from '@/store/backupApi';
 import { completeOnboarding, markCheckInSetupOffered } from '@/store/onboardingSlice';
@@ -13,7 +13,7 @@ import { updateSettings } from '@/store/settingsSlice';
 export function useRestoreBackup() {
 	const router = useRouter();
 	const dispatch = useDispatch();
-	const runSync = useBackgroundSync();
+	const runSync = useHealthSync();
 	const { requestPermission } = useNotificationPermission();
 	const [restoreDatabase, { isLoading, isSuccess }] = useRestoreBackupMutation();
 	const [progress, setProgress] = useState(0);

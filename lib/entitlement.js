@@ -31,7 +31,7 @@ export function isEntitlementActive({ isPaid, expiresAt }, now) {
  * @param {{isPaid: boolean, expiresAt: string|null}} entitlement
  * @param {Date} now
  * @returns {'free'|'active'|'grace'|'unconfirmed'} `unconfirmed` when the grace period ended
- *   without an answer from the store.
+ *   without an response from the store.
  */
 export function getSubscriptionStatus(entitlement, now) {
 	if (!entitlement.isPaid) return 'free';

@@ -1,8 +1,10 @@
 import { SUBJECTS } from '@/constants/subjects';
+import { quoteAnswer } from '@/lib/findings/valueText';
 import { isArea } from '@/lib/history';
-import { formatSubjectValue, getSubjectLabel } from '@/lib/subjectFormats';
+import { getSubjectLabel } from '@/lib/subjectFormats';
 import { formatCount, formatList, formatLongDuration } from '@/lib/textFormats';
 
+export const NO_DATA_TEXT = 'No data was recorded.';
 const QUIET_SUMMARY = 'Nothing notable changed this week.';
 const SUBJECTS_WITH_PLURAL_LABEL = ['steps', 'workout_count'];
 
@@ -77,8 +79,7 @@ function describeAreaChange(change) {
 	if (reason === 'repeated_small_move') {
 		return `${label} moved ${current > previous ? 'up' : 'down'} two weeks running`;
 	}
-	const formatAnswer = (value) => `“${formatSubjectValue(subject, value)}”`;
-	return `${label} went from ${formatAnswer(previous)} to ${formatAnswer(current)}`;
+	return `${label} went from ${quoteAnswer(subject, previous)} to ${quoteAnswer(subject, current)}`;
 }
 
 /**

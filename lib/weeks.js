@@ -45,6 +45,14 @@ export function getWeekStartTime(weekId) {
 }
 
 /**
+ * @param {string} text
+ * @returns {boolean} False also for a week that does not exist, such as `2025-W53`.
+ */
+export function isWeekId(text) {
+	return /^\d{4}-W\d{2}$/.test(text) && getWeekId(getWeekStartTime(text)) === text;
+}
+
+/**
  * @param {string} weekId
  * @returns {string[]} The seven `yyyy-MM-dd` dates, Monday first.
  */

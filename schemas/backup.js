@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { AREAS, METRICS, SUBJECTS } from '@/constants/subjects';
-import { getWeekId, getWeekStartTime } from '@/lib/weeks';
+import { isWeekId } from '@/lib/weeks';
 import { goalSchema } from '@/schemas/goal';
 import { momentSchema } from '@/schemas/moment';
 import { noteSchema } from '@/schemas/note';
@@ -15,10 +15,7 @@ export const BACKUP_FORMAT_VERSION = 1;
 const MAX_DAILY_VALUE = 1e9;
 
 const weekSchema = z.object({
-	id: z
-		.string()
-		.regex(/^\d{4}-W\d{2}$/)
-		.refine((id) => getWeekId(getWeekStartTime(id)) === id),
+	id: z.string().refine(isWeekId),
 	status: z.enum(['open', 'closed']),
 });
 

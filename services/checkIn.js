@@ -3,13 +3,11 @@ import { deleteAnswer, listAnswers, upsertAnswers } from '@/db/areaAnswers';
 import { getWeekBounds } from '@/db/weeks';
 import { convertAnswersToChoices, convertChoiceToAnswer } from '@/lib/checkInChoices';
 import { AppError } from '@/lib/errors';
-import { getOpenWeekId, getWeekDateRange, offsetWeekId } from '@/lib/weeks';
+import { getOpenWeekId, getWeekDateRange, isWeekId, offsetWeekId } from '@/lib/weeks';
 import { updateVersions } from '@/services/updateVersions';
 
-const WEEK_ID_PATTERN = /^\d{4}-W(0[1-9]|[1-4]\d|5[0-3])$/;
-
 function requireAnswerableWeek(weekId, openWeekId) {
-	if (!WEEK_ID_PATTERN.test(weekId) || weekId > openWeekId) {
+	if (!isWeekId(weekId) || weekId > openWeekId) {
 		throw new AppError('not_found', `weekId ${weekId} is malformed or after ${openWeekId}`);
 	}
 	if (weekId !== openWeekId && weekId !== offsetWeekId(openWeekId, -1)) {
@@ -39,7 +37,7 @@ export function getCheckIn({ database, clock }, weekId) {
 
 /**
  * Saves the areas present in `choices`. In the open week, a null choice removes an answer. The
- * latest closed week accepts only first answers: `lockedAreas` lists the edits that it refused.
+ * latest closed week accepts only first answers: `rejectedAreas` lists the edits that it refused.
  */
 export function saveCheckIn({ database, clock }, { weekId, choices }) {
 	return database.runTransaction(async (connection) => {
@@ -48,8 +46,8 @@ export function saveCheckIn({ database, clock }, { weekId, choices }) {
 		const editedAreas = AREAS.filter(
 			(area) => area in choices && choices[area] !== stored.choices[area],
 		);
-		const lockedAreas = editedAreas.filter((area) => stored.lockedAreas.includes(area));
-		const savedAreas = editedAreas.filter((area) => !lockedAreas.includes(area));
+		const rejectedAreas = editedAreas.filter((area) => stored.lockedAreas.includes(area));
+		const savedAreas = editedAreas.filter((area) => !rejectedAreas.includes(area));
 
 		for (const area of savedAreas) {
 			if (choices[area] === null) {
@@ -60,6 +58,6 @@ export function saveCheckIn({ database, clock }, { weekId, choices }) {
 			}
 		}
 		if (savedAreas.length > 0) await updateVersions(connection, { now, changedWeekId: weekId });
-		return { isClosed: stored.isClosed, savedAreas, lockedAreas };
+		return { isClosed: stored.isClosed, savedAreas, rejectedAreas };
 	});
 }

@@ -28,8 +28,12 @@ export async function getComparison(context, { fromWeekId, toWeekId }) {
 	requirePaidTier(context, 'compare');
 	return context.database.runQueries(async (connection) => {
 		const latestVersion = await findLatestClosedVersion(connection);
-		if (latestVersion === null || latestVersion.versionNumber === 1) {
-			throw new AppError('too_few_versions', 'A comparison requires two closed versions');
+		const versionCount = latestVersion?.versionNumber ?? 0;
+		if (versionCount < 2) {
+			throw new AppError(
+				'too_few_versions',
+				`versionCount is ${versionCount}; expected at least 2`,
+			);
 		}
 		const getVersion = (weekId) => getAccessibleVersion(context, connection, weekId);
 		const toVersion = await getVersion(toWeekId ?? latestVersion.weekId);

@@ -2,18 +2,13 @@ import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import { AppError } from '@/lib/errors';
 
-/** Each feature injects its endpoints. `History` covers weeks, samples, answers and reports. */
+/** `History` covers weeks, samples, answers and reports. */
+export const DATABASE_TAGS = ['History', 'SourceStatus', 'Notes', 'Goals', 'Moments'];
+
+/** Each feature injects its endpoints. */
 export const api = createApi({
 	baseQuery: fakeBaseQuery(),
-	tagTypes: [
-		'History',
-		'SourceStatus',
-		'Notes',
-		'Goals',
-		'Moments',
-		'Entitlement',
-		'NotificationPermission',
-	],
+	tagTypes: [...DATABASE_TAGS, 'Entitlement', 'NotificationPermission'],
 	endpoints: () => ({}),
 });
 

@@ -1,6 +1,6 @@
 import { shareBackupFile, shareCsvFile } from '@/services/backup/exportFiles';
 import { pickBackupFile, restoreBackup } from '@/services/backup/restoreBackup';
-import { api, createServiceQuery } from '@/store/api';
+import { api, createServiceQuery, DATABASE_TAGS } from '@/store/api';
 
 const backupApi = api.injectEndpoints({
 	endpoints: (build) => ({
@@ -9,7 +9,7 @@ const backupApi = api.injectEndpoints({
 		pickBackupFile: build.mutation({ queryFn: createServiceQuery(pickBackupFile) }),
 		restoreBackup: build.mutation({
 			queryFn: createServiceQuery(restoreBackup),
-			invalidatesTags: ['History', 'SourceStatus', 'Notes', 'Goals', 'Moments'],
+			invalidatesTags: DATABASE_TAGS,
 		}),
 	}),
 });

@@ -25,11 +25,11 @@ export function requestPurchase(plan) {
 	return createRequestThunk('purchase', purchasePlan, plan);
 }
 
-export function requestRestore() {
+export function requestPurchaseRestore() {
 	return createRequestThunk('restore', restorePurchases);
 }
 
-/** Creates a thunk that replaces the cache with the store's answer, and keeps it on a failure. */
+/** Creates a thunk that replaces the cache with the store's response, and keeps it on a failure. */
 export function refreshEntitlement() {
 	return async (dispatch, getState, extra) => {
 		const initialEntitlement = selectEntitlement(getState());
@@ -38,7 +38,7 @@ export function refreshEntitlement() {
 		if (hasGracePeriodEnded) dispatch(api.util.invalidateTags(['Entitlement']));
 
 		const { data } = await dispatch(createServiceThunk(fetchEntitlement));
-		// A purchase or restore that finished in the meantime is newer than this answer.
+		// A purchase or restore that finished in the meantime is newer than this response.
 		const isStale = selectEntitlement(getState()) !== initialEntitlement;
 		if (data && !isStale) replaceEntitlement(dispatch, data);
 	};

@@ -4,7 +4,10 @@ import { api, createServiceThunk } from '@/store/api';
 function createHealthThunk(service, argument) {
 	return async (dispatch) => {
 		const result = await dispatch(createServiceThunk(service, argument));
-		if (!result.error) dispatch(api.util.invalidateTags(['History', 'SourceStatus']));
+		// A connection records its state before the transaction that can fail.
+		dispatch(
+			api.util.invalidateTags(result.error ? ['SourceStatus'] : ['History', 'SourceStatus']),
+		);
 		return result;
 	};
 }

@@ -1,10 +1,9 @@
 import {
 	getNotificationPermission,
 	openNotificationSettings,
-	reconcileNotifications,
 	requestNotificationPermission,
 } from '@/services/notifications';
-import { api, createServiceQuery, createServiceThunk } from '@/store/api';
+import { api, createServiceQuery } from '@/store/api';
 
 const notificationsApi = api.injectEndpoints({
 	endpoints: (build) => ({
@@ -27,7 +26,3 @@ export const {
 	useRequestNotificationPermissionMutation,
 	useOpenNotificationSettingsMutation,
 } = notificationsApi;
-
-export function requestReconciliation(scheduleOptions) {
-	return createServiceThunk(reconcileNotifications, scheduleOptions);
-}

@@ -1,4 +1,4 @@
 import { createAction } from '@reduxjs/toolkit';
 
-/** Returns every slice except `entitlement` to its initial state. */
+/** Resets the `settings`, `onboarding` and `persistence` slices. */
 export const resetUserState = createAction('resetUserState');

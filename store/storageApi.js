@@ -1,10 +1,8 @@
 import { deleteAllData, eraseUnopenedDatabase } from '@/services/deleteAllData';
 import { openDatabase } from '@/services/openDatabase';
-import { api, createServiceQuery } from '@/store/api';
+import { api, createServiceQuery, DATABASE_TAGS } from '@/store/api';
 import { markReturningUser, selectIsOnboarded } from '@/store/onboardingSlice';
 import { resetUserState } from '@/store/resetUserState';
-
-const DATABASE_TAGS = ['History', 'SourceStatus', 'Notes', 'Goals', 'Moments'];
 
 async function resetStateOnSuccess(argument, { dispatch, queryFulfilled }) {
 	try {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { SelectionIcon } from '@/components/ui/chip';
+import { SelectionIcon } from '@/components/ui/selection-icon';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { PLANS } from '@/constants/plans';

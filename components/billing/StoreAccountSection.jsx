@@ -7,7 +7,7 @@ import { ListGroup, ListRow } from '@/components/ui/list';
 import { SectionFootnote } from '@/components/ui/section';
 import { Spinner } from '@/components/ui/spinner';
 import { showErrorToast } from '@/components/ui/toast';
-import { useStoreRequests } from '@/hooks/useStoreRequests';
+import { useBillingRequests } from '@/hooks/useBillingRequests';
 
 const STORE =
 	Platform.OS === 'android'
@@ -19,7 +19,7 @@ function openStoreSubscriptions() {
 }
 
 export default function StoreAccountSection() {
-	const { restorePurchases, isPurchasing, isRestoring, noticeCode } = useStoreRequests();
+	const { restorePurchases, isPurchasing, isRestoring, noticeCode } = useBillingRequests();
 
 	return (
 		<>

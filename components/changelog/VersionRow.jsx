@@ -8,8 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { listCountBadges } from '@/lib/changelogRows';
 import { cn } from '@/lib/classNames';
-
-const NO_DATA_TEXT = 'No data was recorded.';
+import { NO_DATA_TEXT } from '@/lib/summary';
 
 function formatSpokenContent({ summary, hasData, moments, note }, badges) {
 	const sentences = [

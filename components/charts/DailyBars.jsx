@@ -5,6 +5,7 @@ import Bar from '@/components/charts/Bar';
 import { Text } from '@/components/ui/text';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { useTheme } from '@/hooks/useTheme';
+import { omitNulls } from '@/lib/arrays';
 import { formatSubjectValue } from '@/lib/subjectFormats';
 
 const CHART_HEIGHT = 108;
@@ -56,7 +57,7 @@ function DayLabel({ initial, valueText }) {
 export default function DailyBars({ subject, dailyValues, dailyBaseline }) {
 	const { getSubjectColors } = useTheme();
 	const { formatWeekday } = useDateFormats();
-	const maxValue = Math.max(...[...dailyValues, dailyBaseline].filter((value) => value !== null));
+	const maxValue = Math.max(...omitNulls([...dailyValues, dailyBaseline]));
 	const days = dailyValues.map((value, index) => ({
 		name: formatWeekday(index + 1),
 		initial: formatWeekday(index + 1, 'narrow'),

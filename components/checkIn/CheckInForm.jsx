@@ -19,10 +19,10 @@ function showSaveError({ code }) {
 	);
 }
 
-function showSaveResult({ isClosed, savedAreas, lockedAreas }) {
+function showSaveResult({ isClosed, savedAreas, rejectedAreas }) {
 	if (!isClosed) {
 		showSuccessToast('Check-in saved');
-	} else if (lockedAreas.length === 0) {
+	} else if (rejectedAreas.length === 0) {
 		showSuccessToast('Check-in saved. The week has closed, so its answers are locked.');
 	} else if (savedAreas.length > 0) {
 		showSuccessToast('New answers saved. The week has closed, so earlier ones are locked.');

@@ -1,6 +1,6 @@
 import { FlatList, Pressable, useWindowDimensions } from 'react-native';
 
-import { SelectionIcon } from '@/components/ui/chip';
+import { SelectionIcon } from '@/components/ui/selection-icon';
 import { Text } from '@/components/ui/text';
 import { useDateFormats } from '@/hooks/useDateFormats';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import DeleteItemButton from '@/components/DeleteItemButton';
 import DeleteMomentDialog from '@/components/moments/DeleteMomentDialog';
-import MomentDateline from '@/components/moments/MomentDateline';
+import MomentDateLabel from '@/components/moments/MomentDateLabel';
 import MomentFindings from '@/components/moments/MomentFindings';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
@@ -22,7 +22,7 @@ function MomentHeading({ moment }) {
 
 	return (
 		<View className="mb-2 gap-1.5">
-			<MomentDateline moment={moment} />
+			<MomentDateLabel moment={moment} />
 			<Text variant="display" role="heading">
 				{moment.title}
 			</Text>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import BeforeAfterRow from '@/components/BeforeAfterRow';
-import MomentDateline from '@/components/moments/MomentDateline';
+import MomentDateLabel from '@/components/moments/MomentDateLabel';
 import SubjectLabel from '@/components/SubjectLabel';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
@@ -65,7 +65,7 @@ export default function MomentSummary({ moment }) {
 	return (
 		<View className="gap-2">
 			<View className="flex-row items-center justify-between gap-2">
-				<MomentDateline moment={moment} />
+				<MomentDateLabel moment={moment} />
 				<Icon name="chevron-forward" size={16} color="mutedForeground" />
 			</View>
 			<Text variant="headline">{moment.title}</Text>

@@ -3,7 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useGetCheckInQuery } from '@/store/checkInApi';
-import { requestReconciliation, useGetNotificationPermissionQuery } from '@/store/notificationsApi';
+import { useGetNotificationPermissionQuery } from '@/store/notificationsApi';
+import { requestReconciliation } from '@/store/notificationThunks';
 import { selectIsOnboarded } from '@/store/onboardingSlice';
 import { selectSettingsFault } from '@/store/persistenceSlice';
 import { selectSettings } from '@/store/settingsSlice';

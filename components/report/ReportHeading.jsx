@@ -4,10 +4,11 @@ import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { useVersionDates } from '@/hooks/useVersionDates';
 import { formatComparisonLabel } from '@/lib/findings/comparisonLabel';
+import { NO_DATA_TEXT } from '@/lib/summary';
 
 function getRemark({ status, hasData, versionNumber }) {
 	if (status === 'open') return 'This week is still open. Its full report arrives on Monday.';
-	if (!hasData) return 'No data was recorded.';
+	if (!hasData) return NO_DATA_TEXT;
 	return versionNumber === 1
 		? 'This is your starting point. Comparisons begin with version 2.'
 		: null;

@@ -1,18 +1,8 @@
 import { Pressable } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { SelectionIcon } from '@/components/ui/selection-icon';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/classNames';
-
-export function SelectionIcon({ isSelected, size = 22 }) {
-	return (
-		<Icon
-			name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-			color={isSelected ? 'tint' : 'mutedForeground'}
-			size={size}
-		/>
-	);
-}
 
 /** A checkbox. Pass `role="radio"` when only one chip of a group can be selected. */
 export function Chip({ label, isSelected, disabled = false, className, ...pressableProps }) {

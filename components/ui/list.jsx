@@ -2,8 +2,8 @@ import { Children, Fragment, isValidElement } from 'react';
 import { Pressable, Switch, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { SelectionIcon } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
+import { SelectionIcon } from '@/components/ui/selection-icon';
 import { Separator } from '@/components/ui/separator';
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/hooks/useTheme';

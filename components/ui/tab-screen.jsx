@@ -46,18 +46,14 @@ function CardGap() {
 	return <View style={{ height: CARD_GAP }} />;
 }
 
-/** A scrolling tab. `addAction` holds the props of the `FloatingAddButton`. */
-export function TabScreen({ title, subtitle, addAction, children }) {
+export function TabScreen({ title, children }) {
 	const scrollRef = useRef(null);
 	useScrollToTop(scrollRef);
 
 	return (
-		<TabFrame addAction={addAction}>
-			<ScrollView
-				ref={scrollRef}
-				contentContainerStyle={[getContentStyle(addAction), { gap: CARD_GAP }]}
-			>
-				<TabTitle title={title} subtitle={subtitle} />
+		<TabFrame>
+			<ScrollView ref={scrollRef} contentContainerStyle={[getContentStyle(), { gap: CARD_GAP }]}>
+				<TabTitle title={title} />
 				{children}
 			</ScrollView>
 		</TabFrame>

@@ -36,7 +36,8 @@ export async function replayHistory(history) {
 	const clock = createFakeClock(connectTime);
 	const healthSource = createFakeHealthSource({ clock, history });
 	const sqlite = createSqlJsSqlite();
-	const context = createServiceContext({ clock, healthSource, sqlite });
+	const diagnostics = { reportCrash: console.error };
+	const context = createServiceContext({ clock, healthSource, sqlite, diagnostics });
 
 	await connectHealthSource(context);
 	for (const time of foregroundTimes) {

@@ -30,10 +30,10 @@ function describeChange(change, olderName, newerName) {
 		const origin = `${quoteAnswer(subject, previous)} in ${olderName}`;
 		return `${label} went from ${origin} to ${quoteAnswer(subject, current)} in ${newerName}`;
 	}
-	const ending = `in ${newerName} than in ${olderName}`;
+	const suffix = `in ${newerName} than in ${olderName}`;
 	return describeMetricDifference(
 		change,
-		subject === 'sleep_minutes' ? `on average ${ending}` : ending,
+		subject === 'sleep_minutes' ? `on average ${suffix}` : suffix,
 	);
 }
 

@@ -40,12 +40,21 @@ export function createChangeHeadline(finding) {
 
 /**
  * @param {Finding} finding - An increased or decreased metric.
+ * @returns {string} Unsigned, for example "30%".
+ */
+export function formatChangePercent({ deltaPct, current }) {
+	const percent = current > 0 ? Math.max(deltaPct, MIN_PERCENT_ABOVE_ZERO) : deltaPct;
+	return `${formatInteger(Math.abs(percent))}%`;
+}
+
+/**
+ * @param {Finding} finding - An increased or decreased metric.
  * @param {string} referenceName
  * @returns {string} For example "30% above your baseline".
  */
-export function formatRelativeChange({ deltaPct, current }, referenceName) {
-	const percent = current > 0 ? Math.max(deltaPct, MIN_PERCENT_ABOVE_ZERO) : deltaPct;
-	return `${formatInteger(Math.abs(percent))}% ${percent > 0 ? 'above' : 'below'} ${referenceName}`;
+export function formatRelativeChange(finding, referenceName) {
+	const side = finding.deltaPct > 0 ? 'above' : 'below';
+	return `${formatChangePercent(finding)} ${side} ${referenceName}`;
 }
 
 /**

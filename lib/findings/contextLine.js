@@ -32,10 +32,10 @@ export function formatContextLine(finding, precedingKind) {
 		return 'The week before was only partly recorded, so its total may have been higher.';
 	}
 
-	const opening = `Still ${side} your baseline`;
+	const prefix = `Still ${side} your baseline`;
 	const order = compareWithPrevious(finding);
-	if (order === null) return `${opening}, like the week before.`;
-	if (order === 0) return `${opening}, and the same as the week before.`;
-	if (order !== sign) return `${opening}, though ${nearer} than the week before.`;
-	return precedingKind === kind ? `${opening}, and ${further} than the week before.` : null;
+	if (order === null) return `${prefix}, like the week before.`;
+	if (order === 0) return `${prefix}, and the same as the week before.`;
+	if (order !== sign) return `${prefix}, though ${nearer} than the week before.`;
+	return precedingKind === kind ? `${prefix}, and ${further} than the week before.` : null;
 }

@@ -1,9 +1,9 @@
 import { explainArea } from '@/lib/findings/areaExplanation';
 import { explainMetric } from '@/lib/findings/metricExplanation';
-import { findFoldedMinutes } from '@/lib/findings/sections';
+import { findMergedWorkoutMinutes } from '@/lib/findings/sections';
 import { isArea } from '@/lib/history';
 
-const FOLDED_ITEM_SENTENCE =
+const MERGED_ITEM_SENTENCE =
 	'Your number of workouts changed the same way, so the report shows both on the Workouts card.';
 
 /**
@@ -23,9 +23,9 @@ export function explainFinding(finding, report) {
 	}
 	if (kind === null) return { title: 'Why this is not listed as a change', paragraph };
 
-	const isFolded = finding === findFoldedMinutes(report.findings);
+	const isMerged = finding === findMergedWorkoutMinutes(report.findings);
 	return {
 		title: 'Why this is listed',
-		paragraph: isFolded ? `${paragraph} ${FOLDED_ITEM_SENTENCE}` : paragraph,
+		paragraph: isMerged ? `${paragraph} ${MERGED_ITEM_SENTENCE}` : paragraph,
 	};
 }

@@ -65,7 +65,7 @@ function describeMissingCause(finding, { isSourceDisconnected }) {
 	return `${absence} That counts as none only when every day has other health data and your earlier sessions can still be read.`;
 }
 
-function describeExcursion({ subject, kind, current, usualRange, isSignificant }) {
+function describeRangeDeviation({ subject, kind, current, usualRange, isSignificant }) {
 	const isIncrease = kind === 'increased';
 	const limit = isIncrease ? usualRange.max : usualRange.min;
 	// The threshold is inclusive, so a listed value can be displayed as equal to the limit.
@@ -105,7 +105,7 @@ const SENTENCES_BY_REASON = {
 	],
 	sleep_basis_changed: (finding) => [describeAbsentRange(finding)],
 	inside_usual_range: (finding) => [describeUsualRange(finding), 'This week was inside it.'],
-	outside_usual_range: (finding) => [describeUsualRange(finding), describeExcursion(finding)],
+	outside_usual_range: (finding) => [describeUsualRange(finding), describeRangeDeviation(finding)],
 	close_to_previous: (finding) => [
 		describeReference(finding),
 		`Only a difference of ${MIN_CHANGE_TEXT} or more is listed.`,

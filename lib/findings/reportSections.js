@@ -48,8 +48,8 @@ function formatMinutesRemark(minutes) {
 	if (kind === 'removed') {
 		return `Workout time was ${formatPreviousValue(minutes).toLowerCase()} the week before.`;
 	}
-	const opening = `Workout time: ${formatCurrentValue(minutes).toLowerCase()}`;
-	return kind === 'added' ? `${opening}.` : `${opening}, ${CAPTION_FORMATTERS[reason](minutes)}.`;
+	const prefix = `Workout time: ${formatCurrentValue(minutes).toLowerCase()}`;
+	return kind === 'added' ? `${prefix}.` : `${prefix}, ${CAPTION_FORMATTERS[reason](minutes)}.`;
 }
 
 function createCard(finding, minutes, { weekId, precedingItems }) {

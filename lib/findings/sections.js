@@ -47,7 +47,7 @@ export function findBySubject(findings, subject) {
  * @param {Finding[]} findings - One per subject.
  * @returns {Finding|null} The finding of workout time, unless it is listed separately.
  */
-export function findFoldedMinutes(findings) {
+export function findMergedWorkoutMinutes(findings) {
 	const minutes = findBySubject(findings, 'workout_minutes');
 	const count = findBySubject(findings, 'workout_count');
 	return getSectionId(minutes) === getSectionId(count) ? minutes : null;
@@ -55,7 +55,7 @@ export function findFoldedMinutes(findings) {
 
 /**
  * Assigns every subject to one section. Each callback also receives the finding of workout time
- * when that is folded into its first argument, and otherwise null.
+ * when that is merged into its first argument, and otherwise null.
  *
  * @param {Finding[]} findings - One per subject.
  * @param {object} wording
@@ -65,15 +65,15 @@ export function findFoldedMinutes(findings) {
  * @returns {Sections}
  */
 export function createSections(findings, { createCard, createUnchangedRow, createAbsentRow }) {
-	const foldedMinutes = findFoldedMinutes(findings);
+	const mergedMinutes = findMergedWorkoutMinutes(findings);
 
 	function listEntries(candidates, sectionId, createEntry) {
 		return candidates
-			.filter((finding) => finding !== foldedMinutes && getSectionId(finding) === sectionId)
+			.filter((finding) => finding !== mergedMinutes && getSectionId(finding) === sectionId)
 			.map((finding) => ({
 				subject: finding.subject,
 				label: getSubjectLabel(finding.subject, finding.sleepBasis),
-				...createEntry(finding, finding.subject === 'workout_count' ? foldedMinutes : null),
+				...createEntry(finding, finding.subject === 'workout_count' ? mergedMinutes : null),
 			}));
 	}
 

@@ -17,7 +17,7 @@ const MAX_STEADY_DEVIATION_RATIO = 0.1;
 // Below these, an amount would be shown as 0.
 const MIN_SHOWN_AMOUNTS = { minute: 0.5, step: 0.5, workout: 0.05 };
 
-function formatAmount(unit, amount, noun = unit) {
+function formatApproximateAmount(unit, amount, noun = unit) {
 	if (unit === 'minute') return formatLongDuration(amount);
 	return formatCount(unit === 'step' ? Math.round(Number(amount.toPrecision(2))) : amount, noun);
 }
@@ -34,7 +34,7 @@ function describeFlatMetric({ subject, values, trend: { meanValue } }) {
 	const amount =
 		subject === 'sleep_minutes'
 			? formatSubjectValue(subject, meanValue)
-			: formatAmount(unit, meanValue);
+			: formatApproximateAmount(unit, meanValue);
 	const isSteady = omitNulls(values).every(
 		(value) => Math.abs(value - meanValue) <= meanValue * MAX_STEADY_DEVIATION_RATIO,
 	);
@@ -48,32 +48,32 @@ function describeMovingMetric({ subject, trend }) {
 	const change = Math.abs(trend.end.value - trend.start.value);
 	const isRising = trend.direction === 'rising';
 	const isSlight = change < MIN_SHOWN_AMOUNTS[unit];
-	const ending = `${period} ${formatSpan(trend)}.`;
+	const suffix = `${period} ${formatSpan(trend)}.`;
 
 	if (unit === 'minute') {
-		const amount = isSlight ? 'Slightly' : `About ${formatAmount(unit, change)}`;
-		return `${amount} ${isRising ? 'more' : 'less'} ${ending}`;
+		const amount = isSlight ? 'Slightly' : `About ${formatApproximateAmount(unit, change)}`;
+		return `${amount} ${isRising ? 'more' : 'less'} ${suffix}`;
 	}
 	const noun = `${isRising ? 'more' : 'fewer'} ${unit}`;
 	return isSlight
-		? `Slightly ${noun}s ${ending}`
-		: `About ${formatAmount(unit, change, noun)} ${ending}`;
+		? `Slightly ${noun}s ${suffix}`
+		: `About ${formatApproximateAmount(unit, change, noun)} ${suffix}`;
 }
 
 /** A fitted value can lie outside the answer scale, so it is clamped. */
-function quoteAnswer(area, value) {
+function quoteNearestAnswer(area, value) {
 	const answer = Math.min(Math.max(Math.round(value), 1), SUBJECTS[area].answerLabels.length);
 	return `“${formatSubjectValue(area, answer)}”`;
 }
 
 function describeArea({ subject, values, trend }) {
-	const meanAnswer = quoteAnswer(subject, trend.meanValue);
+	const meanAnswer = quoteNearestAnswer(subject, trend.meanValue);
 	if (trend.direction === 'flat') {
 		const isConstant = new Set(omitNulls(values)).size === 1;
 		return isConstant ? `${meanAnswer} in every answer.` : `Up and down around ${meanAnswer}.`;
 	}
-	const startAnswer = quoteAnswer(subject, trend.start.value);
-	const endAnswer = quoteAnswer(subject, trend.end.value);
+	const startAnswer = quoteNearestAnswer(subject, trend.start.value);
+	const endAnswer = quoteNearestAnswer(subject, trend.end.value);
 	if (startAnswer !== endAnswer) {
 		return `From around ${startAnswer} toward ${endAnswer} ${formatSpan(trend)}.`;
 	}

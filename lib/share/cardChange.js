@@ -1,9 +1,8 @@
 import { CHANGE_KINDS } from '@/constants/changeKinds';
-import { createChangeHeadline } from '@/lib/findings/changeText';
+import { createChangeHeadline, formatChangePercent } from '@/lib/findings/changeText';
 import { quoteAnswer } from '@/lib/findings/valueText';
 import { isArea } from '@/lib/history';
 import { formatSubjectValue, getSubjectLabel } from '@/lib/subjectFormats';
-import { formatInteger } from '@/lib/textFormats';
 
 /**
  * The wording of one change on a share card. Each template shows a subset of it.
@@ -79,7 +78,7 @@ function describeRemovedMetric(change) {
 function describeMetricDifference(change) {
 	const { sign, arrow } = getDirection(change);
 	const { value, unit } = createChangeHeadline(change);
-	const percentage = `${formatInteger(Math.abs(change.deltaPct))}%`;
+	const percentage = formatChangePercent(change);
 	const reference = change.referenceType === 'baseline' ? 'usual' : 'the week before';
 	return {
 		shortText: `${arrow} ${percentage}`,

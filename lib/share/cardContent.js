@@ -1,7 +1,7 @@
 import { rankChanges } from '@/lib/changeItems';
 import { createCardChange } from '@/lib/share/cardChange';
 import { getSubjectLabel } from '@/lib/subjectFormats';
-import { formatSummary } from '@/lib/summary';
+import { formatSummary, NO_DATA_TEXT } from '@/lib/summary';
 import { formatCount, formatList } from '@/lib/textFormats';
 
 export const MAX_CARD_CHANGE_COUNT = 3;
@@ -37,7 +37,7 @@ function formatCardSummary(selectedChanges, omittedChanges, versionNumber) {
 
 function getRemark({ status, hasData }) {
 	if (status === 'open') return 'This week is still in progress.';
-	return hasData ? null : 'No data was recorded.';
+	return hasData ? null : NO_DATA_TEXT;
 }
 
 /**

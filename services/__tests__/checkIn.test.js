@@ -42,7 +42,7 @@ describe('saveCheckIn', () => {
 		expect(await saveChoices({ work: 1, family: 5 })).toEqual({
 			isClosed: true,
 			savedAreas: ['family'],
-			lockedAreas: ['work'],
+			rejectedAreas: ['work'],
 		});
 	});
 
@@ -64,6 +64,6 @@ describe('saveCheckIn', () => {
 		context.clock.advanceDays(3);
 		await syncHealthData(context);
 		context.clock.advanceDays(-3);
-		expect((await saveChoices({ work: 1 })).lockedAreas).toEqual(['work']);
+		expect((await saveChoices({ work: 1 })).rejectedAreas).toEqual(['work']);
 	});
 });

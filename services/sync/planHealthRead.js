@@ -16,7 +16,7 @@ function getFirstWeekId({ lastSuccessWeekId, restoredWeekId }, { openWeekId, isB
 }
 
 /**
- * Returns what a synchronization reads: `weekIds`, through the open week, and `evidenceWeeks`,
+ * Returns what a synchronization reads: `weekIds`, through the open week, and `probeWeeks`,
  * the latest earlier week with samples of each total. Null until access has been requested.
  */
 export async function planHealthRead(connection, { now, isBackfill }) {
@@ -27,10 +27,10 @@ export async function planHealthRead(connection, { now, isBackfill }) {
 	const openWeekId = getOpenWeekId(storedBounds.openWeekId, now);
 	const firstWeekId = getFirstWeekId(status, { openWeekId, isBackfill });
 
-	const evidenceWeeks = [];
+	const probeWeeks = [];
 	for (const metric of TOTAL_METRICS) {
 		const weekId = await findLatestActiveWeekId(connection, metric, firstWeekId);
-		if (weekId !== null) evidenceWeeks.push({ metric, weekId });
+		if (weekId !== null) probeWeeks.push({ metric, weekId });
 	}
-	return { weekIds: listWeekIds(firstWeekId, openWeekId), evidenceWeeks };
+	return { weekIds: listWeekIds(firstWeekId, openWeekId), probeWeeks };
 }

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
 import { splitIntoBatches } from '@/lib/arrays';
+import { AppError } from '@/lib/errors';
 import { getWeekStartTime, offsetWeekId } from '@/lib/weeks';
 import { awaitWithTimeout } from '@/services/awaitWithTimeout';
 
@@ -36,9 +37,9 @@ async function readAllTypes(healthSource, weekIds, onProgress) {
 }
 
 /** iOS does not disclose a revoked type, so a type is readable if known samples read back. */
-async function listReadableMetrics(healthSource, evidenceWeeks) {
+async function listReadableMetrics(healthSource, probeWeeks) {
 	const readableMetrics = [];
-	for (const { metric, weekId } of evidenceWeeks) {
+	for (const { metric, weekId } of probeWeeks) {
 		const samples = await readWeeks(healthSource, { metric, marginDayCount: 0 }, [weekId]);
 		if (samples.length > 0) readableMetrics.push(metric);
 	}
@@ -51,14 +52,19 @@ async function listReadableMetrics(healthSource, evidenceWeeks) {
  * Resolves to `{ status: 'available', samples, readableMetrics }`, or to `{ status }` with another
  * status of the health source. An error or a timeout of any read gives the status `failed`.
  */
-export async function readHealthStore(healthSource, { weekIds, evidenceWeeks }, onProgress) {
+export async function readHealthStore(
+	{ healthSource, diagnostics },
+	{ weekIds, probeWeeks },
+	onProgress,
+) {
 	try {
 		const status = await awaitWithTimeout(healthSource.getStatus(), READ_TIMEOUT_MS);
 		if (status !== 'available') return { status };
 		const samples = await readAllTypes(healthSource, weekIds, onProgress);
-		const readableMetrics = await listReadableMetrics(healthSource, evidenceWeeks);
+		const readableMetrics = await listReadableMetrics(healthSource, probeWeeks);
 		return { status, samples, readableMetrics };
-	} catch {
+	} catch (error) {
+		if (!(error instanceof AppError)) diagnostics.reportCrash(error);
 		return { status: 'failed' };
 	}
 }

@@ -12,17 +12,13 @@ import { updateVersions } from '@/services/updateVersions';
  *   ReadStatus - `skipped` means that access has not been requested, or the run was cancelled.
  */
 
-async function readDailyValues({ database, healthSource }, { now, isBackfill, onProgress }) {
-	const plan = await database.runQueries((connection) =>
+async function readDailyValues(context, { now, isBackfill, onProgress }) {
+	const plan = await context.database.runQueries((connection) =>
 		planHealthRead(connection, { now, isBackfill }),
 	);
 	if (plan === null) return { status: 'skipped' };
 
-	const { status, samples, readableMetrics } = await readHealthStore(
-		healthSource,
-		plan,
-		onProgress,
-	);
+	const { status, samples, readableMetrics } = await readHealthStore(context, plan, onProgress);
 	if (status !== 'available') return { status };
 
 	const dailyValues = computeDailyValues(samples);

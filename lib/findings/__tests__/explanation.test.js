@@ -57,7 +57,7 @@ describe('explainFinding', () => {
 		expect(paragraph).toContain('Health data is not connected');
 	});
 
-	it('says where folded workout time is listed', () => {
+	it('says where merged workout time is listed', () => {
 		const report = createTestReport({ workout_count: [2, 4], workout_minutes: [60, 125] });
 
 		const { paragraph } = explainFinding(findBySubject(report.findings, 'workout_minutes'), report);

@@ -58,7 +58,7 @@ describe.each([
 		});
 	});
 
-	it('lists each subject once, apart from folded workout time', () => {
+	it('lists each subject once, apart from merged workout time', () => {
 		assertForEveryHistory((entries) => {
 			const sections = createSections(createSource(entries));
 			const { unchangedRows, notApplicableRows, missingRows } = sections;

@@ -58,7 +58,7 @@ describe('createCardContent', () => {
 		expect(createCardContent(report, []).summary).toBe('1 thing changed this week.');
 	});
 
-	it('does not replace deselected workouts with their folded minutes', () => {
+	it('does not replace deselected workouts with their merged minutes', () => {
 		const report = createTestReport({ workout_count: [2, 4], workout_minutes: [60, 120] });
 
 		expect(createCardContent(report, ['workout_minutes']).changes).toEqual([]);

@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useDateFormats } from '@/hooks/useDateFormats';
 
-export default function MomentDateline({ moment: { date, versionNumber } }) {
+export default function MomentDateLabel({ moment: { date, versionNumber } }) {
 	const { formatDate } = useDateFormats();
 
 	return (

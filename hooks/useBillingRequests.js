@@ -4,13 +4,13 @@ import { useDispatch, useSelector } from 'react-redux';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useIsPaid } from '@/hooks/useIsPaid';
 import { selectPendingRequest } from '@/store/billingRequestSlice';
-import { requestPurchase, requestRestore } from '@/store/entitlementThunks';
+import { requestPurchase, requestPurchaseRestore } from '@/store/entitlementThunks';
 
 /**
  * Runs one purchase or restore at a time. `noticeCode` is the error code of the latest request,
- * `no_subscription` when the store answered without one, or null.
+ * `no_subscription` when the store responded without one, or null.
  */
-export function useStoreRequests() {
+export function useBillingRequests() {
 	const dispatch = useDispatch();
 	const pendingRequest = useSelector(selectPendingRequest);
 	const [noticeCode, setNoticeCode] = useState(null);
@@ -33,7 +33,7 @@ export function useStoreRequests() {
 
 	return {
 		purchasePlan: (plan) => runRequest(requestPurchase(plan), 'Weekdiff Plus is active'),
-		restorePurchases: () => runRequest(requestRestore(), 'Weekdiff Plus is restored'),
+		restorePurchases: () => runRequest(requestPurchaseRestore(), 'Weekdiff Plus is restored'),
 		isPurchasing: pendingRequest === 'purchase',
 		isRestoring: pendingRequest === 'restore',
 		noticeCode: isNoticeStale ? null : noticeCode,

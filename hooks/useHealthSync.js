@@ -5,7 +5,7 @@ import { showErrorToast } from '@/components/ui/toast';
 import { requestHealthSync } from '@/store/healthThunks';
 
 /** Returns a function that reads health data, closes elapsed weeks and reports a failed write. */
-export function useBackgroundSync() {
+export function useHealthSync() {
 	const dispatch = useDispatch();
 
 	return useCallback(async () => {
