@@ -1,4 +1,8 @@
+const path = require('node:path');
+
 const { BORDER_RADII, FONT_FAMILIES, FONT_SIZES, THEME_COLORS } = require('./constants/theme');
+
+const SOURCE_DIRECTORIES = ['app', 'components', 'context'];
 
 function mapEntries(object, mapEntry) {
 	return Object.fromEntries(Object.entries(object).map(mapEntry));
@@ -9,11 +13,8 @@ function toKebabCase(name) {
 }
 
 module.exports = {
-	content: {
-		relative: true,
-		// One pattern per directory: a pattern that starts at the root makes Tailwind watch node_modules.
-		files: ['app', 'components', 'context', 'dev'].map((name) => `./${name}/**/*.{js,jsx}`),
-	},
+	// One pattern per directory: a pattern that starts at the root makes Tailwind watch node_modules.
+	content: SOURCE_DIRECTORIES.map((name) => path.join(__dirname, name, '**/*.{js,jsx}')),
 	presets: [require('nativewind/preset')],
 	darkMode: 'class',
 	// `font-semibold` selects a font family instead.

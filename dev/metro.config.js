@@ -9,4 +9,5 @@ config.watchFolders = [path.join(__dirname, '..')];
 // expo-sqlite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
 
+// The working directory must be dev/. From any other, NativeWind omits the styles on phones.
 module.exports = withNativeWind(config, nativeWindOptions);

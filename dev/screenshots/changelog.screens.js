@@ -51,6 +51,8 @@ defineScreenshot(
 	{ scenario: 'two-years', viewportHeight: 568 },
 	async (page) => {
 		await page.getByText('2 of 4 answered').waitFor();
+		// A second page loads only after the refetch that follows the launch sync.
+		await scrollToText(page, 'v92');
 		await setFakeMode(page, 'storage', 'failing');
 		await scrollToText(page, 'Older versions did not load');
 	},
