@@ -28,6 +28,7 @@ function WeekSegments({ subject, valueCount }) {
 
 export default function PendingPatternCard({ pattern, onSelectRange }) {
 	const { subject, sleepBasis, valueCount, sufficientRangeId, requiredWeekCount } = pattern;
+	const isDelayedByGap = requiredWeekCount > MIN_PATTERN_WEEK_COUNT - valueCount;
 
 	return (
 		<Card variant="missing" testID={`pattern-${subject}`} className="gap-2.5">
@@ -40,6 +41,7 @@ export default function PendingPatternCard({ pattern, onSelectRange }) {
 			</SubjectRow>
 			<WeekSegments subject={subject} valueCount={valueCount} />
 			<Text variant="secondary">
+				{isDelayedByGap && 'This range has a gap. '}
 				{formatRequiredWeeks(subject, requiredWeekCount)}
 				{sufficientRangeId && ' A longer range already has enough.'}
 			</Text>
