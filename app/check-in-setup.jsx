@@ -60,7 +60,7 @@ export default function CheckInSetupScreen() {
 		<StackScreen title="Weekly check-in" footer={footer}>
 			<ScreenIntro
 				title="Four questions a week."
-				message="One tap each covers what health data cannot. Monday’s report shows what changed."
+				message="One tap each, for what sensors cannot tell."
 			/>
 			<QuestionList />
 			<SectionHeading title="When should Weekdiff remind you?" />

@@ -20,7 +20,7 @@ const ERROR_VIEWS = {
 		<LockedState
 			feature="compare"
 			title="Compare any two versions"
-			message="A subscription lets you set any two weeks side by side, however far apart."
+			message="Plus lets you set any two weeks side by side, however far apart."
 		/>
 	),
 	too_few_versions: (

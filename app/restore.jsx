@@ -53,7 +53,7 @@ export default function RestoreScreen() {
 				isOpen={isDialogOpen}
 				isDestructive
 				title="Replace with this backup?"
-				message="Any versions, answers, notes, goals and moments on this phone are replaced. This cannot be undone."
+				message="Any versions, answers, notes, goals and moments on this phone will be replaced. This cannot be undone."
 				confirmLabel="Replace and restore"
 				onConfirm={handleConfirm}
 				onCancel={() => setIsDialogOpen(false)}

@@ -98,7 +98,8 @@ function formatRangeWithYear(formatters, startDate, endDate) {
 	const { date, monthDay } = formatters;
 	const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
 	if (!isSameYear || !date(endDate).includes(monthDay(endDate))) {
-		return date(startDate) + RANGE_SEPARATOR + date(endDate);
+		// No-break spaces make this long form wrap at the separator.
+		return date(startDate) + RANGE_SEPARATOR + date(endDate).replace(/ /g, '\u00A0');
 	}
 	const range = formatRangeWithoutYear(formatters, startDate, endDate);
 	return date(endDate).replace(monthDay(endDate), range);

@@ -41,6 +41,7 @@ export default function SettingsTab() {
 
 	return (
 		<TabScreen title="Settings">
+			<SettingsFaultBanner />
 			<ListGroup>
 				<HealthRow />
 				<LinkRow
@@ -51,7 +52,6 @@ export default function SettingsTab() {
 				/>
 			</ListGroup>
 			<NotificationSettings />
-			<SettingsFaultBanner />
 			<SectionHeading title="Your data" />
 			<ListGroup>
 				<LinkRow href="/settings/backup" icon="download-outline" label="Back up to a file" />

@@ -7,7 +7,7 @@ const INTRO = {
 };
 
 const CONTENTS = [
-	{ icon: 'pulse-outline', label: 'Health values of every week' },
+	{ icon: 'pulse-outline', label: 'Health data for every week' },
 	{ icon: 'chatbubble-ellipses-outline', label: 'Check-in answers and notes' },
 	{ icon: 'flag-outline', label: 'Goals and moments' },
 	{ icon: 'settings-outline', label: 'Settings' },

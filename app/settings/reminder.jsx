@@ -43,7 +43,9 @@ export default function ReminderScreen() {
 					onChange={notifyField.onChange}
 				/>
 			</ListGroup>
-			<SectionFootnote>It is skipped in a week whose check-in is already complete.</SectionFootnote>
+			<SectionFootnote>
+				No reminder is sent once you have finished that week’s check-in.
+			</SectionFootnote>
 			{notifyField.value && (
 				<>
 					<SectionHeading title="Day and time" />

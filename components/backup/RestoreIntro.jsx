@@ -26,7 +26,7 @@ export default function RestoreIntro({ error }) {
 		<>
 			<ScreenIntro
 				title="Bring your history back."
-				message="Use a file from Settings, Back up to a file."
+				message="Use a backup file that you saved from Weekdiff."
 			/>
 			{error && (
 				<Banner variant="error" title="Nothing was changed" message={describeBackupError(error)} />

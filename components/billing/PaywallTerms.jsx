@@ -11,7 +11,7 @@ const TEXT_PROPS = { variant: 'caption', maxFontSizeMultiplier: MAX_HEADER_FONT_
 export default function PaywallTerms({ product }) {
 	const renewal = product
 		? `Renews at ${product.price} every ${PLANS[product.plan].period}`
-		: 'A subscription renews by itself';
+		: 'A subscription renews automatically';
 
 	return (
 		<View className="-mb-3 items-center pt-2">

@@ -21,7 +21,7 @@ const STATUS_TEXTS = {
 	active: {
 		tier: 'Weekdiff Plus',
 		headline: 'Your subscription is active.',
-		message: 'It renews by itself unless you cancel it in your store account.',
+		message: 'It renews automatically unless you cancel it in your store account.',
 	},
 	grace: {
 		tier: 'Weekdiff Plus',

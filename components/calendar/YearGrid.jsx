@@ -18,7 +18,7 @@ export default function YearGrid({ currentYear, selectedYear, onSelect }) {
 			keyboardShouldPersistTaps="handled"
 			className="h-[245px] grow-0"
 		>
-			<View role="radiogroup" aria-label="Year" className="flex-row flex-wrap">
+			<View role="radiogroup" aria-label="Year" className="flex-row flex-wrap px-2">
 				{years.map((year) => (
 					<Pressable
 						key={year}

@@ -29,7 +29,7 @@ export default function BeforeAfterBars({ subject, before, after, summary }) {
 					maxValue={maxValue}
 					maxHeight={CHART_HEIGHT}
 					color={index < before.length ? colors.mutedChart : getSubjectColors(subject).chart}
-					className="w-2.5 rounded max-[359px]:w-2"
+					className={values.length === 2 ? 'w-8 rounded-md' : 'w-2.5 rounded max-[359px]:w-2'}
 				/>
 			))}
 		</View>

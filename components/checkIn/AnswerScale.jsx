@@ -14,7 +14,11 @@ const MIN_COMPACT_WIDTH = 316;
 const TILE_CLASSES = 'min-h-[66px] flex-1 justify-center gap-1 py-2';
 const LAYOUT_CLASSES = {
 	regular: { scale: 'flex-row gap-1.5', option: TILE_CLASSES, label: 'text-[13px] leading-[18px]' },
-	compact: { scale: '-mx-1.5 flex-row gap-1', option: TILE_CLASSES, label: 'text-caption' },
+	compact: {
+		scale: '-mx-1.5 flex-row gap-1',
+		option: TILE_CLASSES,
+		label: 'text-caption tracking-[-0.3px]',
+	},
 	stacked: { scale: 'gap-1.5', option: 'min-h-12 flex-row gap-3 px-3.5 py-2', label: 'shrink' },
 };
 

@@ -26,7 +26,7 @@ export default function GoalFormSheet({ title, goal, usedSubjects }) {
 		if (error?.code === 'locked') {
 			openPaywall(() => submitGoal(values));
 		} else if (error) {
-			showErrorToast('The goal could not be saved');
+			showErrorToast('The goal could not be saved. Your choices are still here.');
 		} else {
 			showSuccessToast('Goal saved');
 			discardGuard.closeWithoutPrompt();

@@ -19,9 +19,9 @@ export default function MomentFindings({ findings }) {
 			))}
 			{comparableFindings.length > 0 && (
 				<SectionFootnote>
-					Sleep and steps are daily averages; the rest are weekly. Health data has changed when it
-					moves by 15% and beyond its usual ups and downs, and an answer when it moves two choices
-					on average.
+					Sleep and steps are daily averages; the rest are weekly. Health data counts as changed
+					when it moves by 15% and more than it usually varies. An answer counts when its average
+					moves two steps.
 				</SectionFootnote>
 			)}
 			{incomparableFindings.length > 0 && (

@@ -44,7 +44,7 @@ export default function MomentFormSheet({ title, moment }) {
 	async function submitMoment(values) {
 		const { error } = await saveMoment({ id: moment?.id, ...values });
 		if (error) {
-			showErrorToast('The moment could not be saved');
+			showErrorToast('The moment could not be saved. Your text is still here.');
 			return;
 		}
 		showSuccessToast('Moment saved');
@@ -69,7 +69,8 @@ export default function MomentFormSheet({ title, moment }) {
 			/>
 			<DateField control={control} today={today} />
 			<SectionFootnote>
-				The 4 weeks before this date’s week are compared with the 4 weeks from it on.
+				Weekdiff compares the 4 weeks before this moment with the 4 weeks after, starting with its
+				own week.
 			</SectionFootnote>
 		</Sheet>
 	);

@@ -42,8 +42,9 @@ export default function PendingPatternCard({ pattern, onSelectRange }) {
 			<WeekSegments subject={subject} valueCount={valueCount} />
 			<Text variant="secondary">
 				{isDelayedByGap && 'This range has a gap. '}
-				{formatRequiredWeeks(subject, requiredWeekCount)}
-				{sufficientRangeId && ' A longer range already has enough.'}
+				{sufficientRangeId
+					? 'A longer range has enough weeks.'
+					: formatRequiredWeeks(subject, requiredWeekCount)}
 			</Text>
 			{sufficientRangeId && (
 				<Button

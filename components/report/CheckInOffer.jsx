@@ -10,7 +10,7 @@ export default function CheckInOffer({ weekId, areas }) {
 	return (
 		<Banner
 			icon="chatbubble-ellipses"
-			title="Finish this week’s check-in"
+			title="Finish this version’s check-in"
 			message={`${areaNames} can still be answered.`}
 			onPress={() => router.push({ pathname: '/check-in', params: { weekId } })}
 		/>

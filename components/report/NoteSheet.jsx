@@ -25,7 +25,7 @@ export default function NoteSheet({ note }) {
 		if (text !== note.text) {
 			const { error } = await saveNote({ weekId: note.weekId, text });
 			if (error) {
-				showErrorToast('The note could not be saved. Try again.');
+				showErrorToast('The note could not be saved. Your text is still here.');
 				return;
 			}
 			showSuccessToast(text === '' ? 'Note removed' : 'Note saved');

@@ -10,7 +10,7 @@ const ERROR_VIEWS = {
 		<LockedState
 			feature="history"
 			title="This version is locked"
-			message={`Your latest ${FREE_VERSION_COUNT} versions are free. Earlier ones stay on your phone, and open with a subscription.`}
+			message={`Your latest ${FREE_VERSION_COUNT} versions are free. Earlier ones stay on your phone, and open with Plus.`}
 		/>
 	),
 };

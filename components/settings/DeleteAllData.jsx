@@ -10,7 +10,7 @@ import { useDeleteAllDataMutation } from '@/store/storageApi';
 const CONFIRMATION_COPY = {
 	title: 'Delete all data?',
 	message:
-		'Every version, answer, note, goal, moment and setting is deleted from this phone. This cannot be undone. Your health app’s data and any subscription stay as they are.',
+		'Every version, answer, note, goal, moment and setting will be deleted from this phone. This cannot be undone. Your health app’s data and any subscription stay as they are.',
 	confirmLabel: 'Delete everything',
 };
 

@@ -5,7 +5,7 @@ export const HEALTH_STATES = {
 	connected: {
 		label: 'Connected',
 		icon: 'heart',
-		message: `Weekdiff reads ${HEALTH_STORE_NAME} each time you open it, and never writes to it.`,
+		message: `Each time you open Weekdiff, it reads ${HEALTH_STORE_NAME}. It never writes there.`,
 		actionLabel: 'Reconnect',
 	},
 	lapsed: {
@@ -23,7 +23,7 @@ export const HEALTH_STATES = {
 	not_asked: {
 		label: 'Not connected',
 		icon: 'heart-outline',
-		message: `Connect ${HEALTH_STORE_NAME} to fill in your last twelve weeks. Weekdiff only reads it.`,
+		message: `Connect ${HEALTH_STORE_NAME} to fill in your last 12 weeks. Weekdiff only reads it.`,
 		actionLabel: 'Connect health data',
 	},
 };

@@ -32,7 +32,7 @@ export default function EraseDatabaseButton({ disabled, onErased }) {
 				isDestructive
 				isOpen={isDialogOpen}
 				title="Erase your history?"
-				message="Every version, answer, note, goal, moment and setting on this phone is erased for good. If you have a backup file, you can restore it on the next screen."
+				message="Every version, answer, note, goal, moment and setting on this phone will be erased for good. If you have a backup file, you can restore it on the next screen."
 				confirmLabel="Erase history"
 				isConfirming={isLoading}
 				onConfirm={handleConfirm}

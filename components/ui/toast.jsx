@@ -10,8 +10,8 @@ import { ANIMATION_DURATION_MS, FLOATING_SHADOW } from '@/constants/theme';
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 
 const TOAST_TYPES = {
-	success: { icon: 'checkmark-circle', color: 'tint', durationMs: 3000 },
-	error: { icon: 'alert-circle', color: 'destructive', durationMs: 6000 },
+	success: { icon: 'checkmark-circle', durationMs: 3000 },
+	error: { icon: 'alert-circle', durationMs: 6000 },
 };
 
 const SLIDE_ANIMATION = { type: 'timing', duration: ANIMATION_DURATION_MS };
@@ -35,7 +35,7 @@ export function showErrorToast(message) {
 }
 
 function renderToast({ type, text1, onPress }) {
-	const { icon, color } = TOAST_TYPES[type];
+	const { icon } = TOAST_TYPES[type];
 
 	return (
 		<Pressable
@@ -43,14 +43,14 @@ function renderToast({ type, text1, onPress }) {
 			onPress={onPress}
 			// The library's pan responder cancels `onPress` once the touch moves by 2 points.
 			onPressOut={onPress}
-			className="mx-4 flex-row items-center gap-2 rounded-3xl border border-border bg-card px-3.5 py-3"
+			className="mx-4 flex-row items-center gap-2 rounded-3xl bg-foreground px-3.5 py-3"
 			style={FLOATING_SHADOW}
 		>
-			<Icon name={icon} size={22} color={color} />
-			<Text variant="label" role="alert" className="shrink">
+			<Icon name={icon} size={22} color="background" />
+			<Text variant="label" role="alert" className="shrink text-background">
 				{text1}
 			</Text>
-			<Icon name="close" size={18} color="mutedForeground" />
+			<Icon name="close" size={18} color="background" />
 		</Pressable>
 	);
 }

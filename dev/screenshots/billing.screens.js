@@ -15,6 +15,11 @@ function tapAndWait(buttonName, text) {
 	};
 }
 
+async function purchaseAndWaitForUnlock(page) {
+	await page.getByRole('button', { name: 'Purchase' }).tap();
+	await page.getByText(/^Your first version records/).waitFor({ state: 'attached' });
+}
+
 function advanceOfflineAndWait(weekCount, text) {
 	return async (page) => {
 		await page.getByText('Your subscription is active.').waitFor();
@@ -42,7 +47,7 @@ const PAYWALL_STATES = [
 	['refused', 'refusing', tapAndWait('Purchase', 'The store declined')],
 	['cancelled', 'cancelled', tapAndWait('Purchase', 'Purchase cancelled')],
 	['nothing-to-restore', 'approving', tapAndWait('Restore', 'No active subscription')],
-	['success', 'approving', tapAndWait('Purchase', 'Weekdiff Plus is active')],
+	['success', 'approving', purchaseAndWaitForUnlock],
 ];
 
 for (const [name, billing, prepareState] of PAYWALL_STATES) {

@@ -1,3 +1,4 @@
+const { expect } = require('@playwright/test');
 const { setFakeMode } = require('../playwrightActions');
 const { defineScreenshot } = require('./defineScreenshot');
 
@@ -51,9 +52,12 @@ defineScreenshot(
 	{ scenario: 'two-years', viewportHeight: 568 },
 	async (page) => {
 		await page.getByText('2 of 4 answered').waitFor();
-		// A second page loads only after the refetch that follows the launch sync.
-		await scrollToText(page, 'v92');
 		await setFakeMode(page, 'storage', 'failing');
+		// The button is ignored during the refetch that follows the launch sync.
+		await expect(async () => {
+			await page.getByText('Show older versions').dispatchEvent('click');
+			await page.getByText('Older versions did not load').waitFor({ timeout: 3000 });
+		}).toPass();
 		await scrollToText(page, 'Older versions did not load');
 	},
 );

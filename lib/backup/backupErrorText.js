@@ -5,7 +5,7 @@ const TEXT_BY_CODE = {
 	backup_empty: 'This file is empty.',
 	backup_not_utf8:
 		'This file is not UTF-8 text, as a Weekdiff backup is. If you edited the backup, save it as UTF-8.',
-	backup_malformed: 'This file is cut short or damaged: it is not complete, valid JSON.',
+	backup_malformed: 'This file is cut short or damaged. Try another copy of your backup.',
 	backup_foreign: 'This file is not a Weekdiff backup.',
 	backup_too_new: 'This backup is from a newer version of Weekdiff. Update the app to restore it.',
 	backup_span_too_long: `This backup spans more than ${MAX_BACKUP_YEARS} years, counting today.`,

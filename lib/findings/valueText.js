@@ -49,7 +49,7 @@ export function formatPreviousValue(finding) {
 	const { subject, previous } = finding;
 	if (previous !== null) return formatBoundedValue(subject, previous, finding.isPreviousLowerBound);
 	if (isArea(subject)) return finding.isPrecedingNotApplicable ? 'Not applicable' : 'No answer';
-	return finding.isSleepBasisChanged ? 'Not compared' : 'No value';
+	return finding.isSleepBasisChanged ? 'Not compared' : 'Missing';
 }
 
 /**

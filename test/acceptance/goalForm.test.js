@@ -37,7 +37,9 @@ describe('goal form', () => {
 
 		await pressButton('Save');
 
-		expect(screen.getByText('The goal could not be saved')).toBeOnTheScreen();
+		expect(
+			screen.getByText('The goal could not be saved. Your choices are still here.'),
+		).toBeOnTheScreen();
 		expect(screen.getByRole('radio', { name: 'Hold my steps' })).toBeChecked();
 	});
 

@@ -7,7 +7,7 @@ import { createOnboardedContext } from '@/test/createOnboardedContext';
 import { pressButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
-const OFFER_NAME = /^Finish this week’s check-in/;
+const OFFER_NAME = /^Finish this version’s check-in/;
 
 let context;
 

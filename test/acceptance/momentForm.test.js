@@ -61,7 +61,9 @@ describe('moment form', () => {
 
 		await pressButton('Save');
 
-		expect(screen.getByText('The moment could not be saved')).toBeOnTheScreen();
+		expect(
+			screen.getByText('The moment could not be saved. Your text is still here.'),
+		).toBeOnTheScreen();
 		expect(screen.getByLabelText('Title')).toHaveDisplayValue('Changed teams');
 	});
 

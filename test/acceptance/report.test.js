@@ -11,7 +11,7 @@ import { listUsualWeeks, USUAL_WEEK } from '@/test/usualWeeks';
 const LATEST_URL = '/report/2026-W53';
 const LOCKED_URL = '/report/2026-W49';
 const KIND_HEADING = { name: /^(Added|Removed|Increased|Decreased|Changed)$/ };
-const CHECK_IN_OFFER = /^Finish this week’s check-in/;
+const CHECK_IN_OFFER = /^Finish this version’s check-in/;
 
 const createStepWeeks = (...stepCounts) => stepCounts.map((steps) => ({ ...USUAL_WEEK, steps }));
 
