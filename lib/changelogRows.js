@@ -1,6 +1,8 @@
 import { CHANGE_KINDS } from '@/constants/changeKinds';
 import { getWeekId, getWeekOffset } from '@/lib/weeks';
 
+export const CHANGELOG_PAGE_SIZE = 12;
+
 const MAX_WEEK_OFFSET_WITHOUT_YEAR = 26;
 
 /**

@@ -5,11 +5,10 @@ import { listReports } from '@/db/reports';
 import { getSourceStatus } from '@/db/sourceStatus';
 import { listWeeks } from '@/db/weeks';
 import { selectChangeItems } from '@/lib/changeItems';
+import { CHANGELOG_PAGE_SIZE } from '@/lib/changelogRows';
 import { offsetWeekId } from '@/lib/weeks';
 import { computeReport } from '@/services/reports';
 import { countLockedVersions, findLatestVersion } from '@/services/versionAccess';
-
-const PAGE_SIZE = 12;
 
 function countItemsByKind(items) {
 	const counts = {};
@@ -54,8 +53,8 @@ export function getChangelogPage(context, pageIndex) {
 		const latestVersion = await findLatestVersion(connection);
 		if (latestVersion === null) return { rows: [], hasNextPage: false };
 
-		const lastWeekId = offsetWeekId(latestVersion.weekId, -pageIndex * PAGE_SIZE);
-		const firstWeekId = offsetWeekId(lastWeekId, 1 - PAGE_SIZE);
+		const lastWeekId = offsetWeekId(latestVersion.weekId, -pageIndex * CHANGELOG_PAGE_SIZE);
+		const firstWeekId = offsetWeekId(lastWeekId, 1 - CHANGELOG_PAGE_SIZE);
 		const weeks = await listWeeks(connection, firstWeekId, lastWeekId);
 		const versions = weeks.filter(({ versionNumber }) => versionNumber !== null);
 

@@ -8,6 +8,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { TabListScreen } from '@/components/ui/tab-screen';
 import { useHealthRefresh } from '@/hooks/useHealthRefresh';
 import { useNextPageRequest } from '@/hooks/useNextPageRequest';
+import { CHANGELOG_PAGE_SIZE } from '@/lib/changelogRows';
 import { useGetChangelogInfiniteQuery } from '@/store/changelogApi';
 
 function renderVersion({ item: version, index }) {
@@ -44,6 +45,7 @@ export default function ChangelogScreen() {
 			data={versions}
 			keyExtractor={(version) => version.weekId}
 			renderItem={renderVersion}
+			initialNumToRender={CHANGELOG_PAGE_SIZE}
 			onEndReached={requestNextPage}
 			onRefresh={refreshHealthData}
 			isRefreshing={isRefreshing}
