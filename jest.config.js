@@ -35,6 +35,8 @@ function createPhoneProject(platform) {
 module.exports = {
 	watchman: false,
 	testTimeout: 120_000,
+	// Each test file's React Native modules stay in memory, so workers are restarted.
+	workerIdleMemoryLimit: '1GB',
 	projects: [
 		{
 			displayName: 'unit',
