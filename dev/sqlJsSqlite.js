@@ -29,7 +29,6 @@ export function createSqlJsSqlite(fileBytes) {
 				execAsync: async (sql) => void database.exec(sql),
 				async runAsync(sql, parameters) {
 					database.run(sql, parameters);
-					return { changes: database.getRowsModified() };
 				},
 				getAllAsync: async (sql, parameters) => selectRows(database, sql, parameters),
 				getFirstAsync: async (sql, parameters) => selectRows(database, sql, parameters)[0] ?? null,

@@ -9,7 +9,7 @@ import { parseISO } from 'date-fns/parseISO';
  */
 export const NO_RECORDS = { steps: [], sleep: [], workouts: [], mindful: [] };
 
-export function getDurationSeconds({ start, end }) {
+function getDurationSeconds({ start, end }) {
 	return (parseISO(end) - parseISO(start)) / 1000;
 }
 
